@@ -1,0 +1,3 @@
+from rawan.runtime.periodic import PeriodicTask
+
+PERIODIC_TASKS: list[PeriodicTask] = []

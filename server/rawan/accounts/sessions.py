@@ -1,0 +1,80 @@
+"""Session rows and the JWTs that name them."""
+
+from dataclasses import dataclass
+from datetime import timedelta
+from uuid import UUID
+
+import jwt
+from sqlalchemy import ColumnElement
+from sqlmodel import col, delete, select
+
+from rawan.accounts.models import AuthSession, SocketConnection, User
+from rawan.core.errors import UnauthorizedError
+from rawan.runtime.transaction import Transaction
+
+SESSION_LIFETIME = timedelta(days=90)
+JWT_ALGORITHM = "HS256"
+
+
+@dataclass(frozen=True)
+class Identity:
+    user: User
+    auth_session_id: UUID
+
+
+def create_session_token(transaction: Transaction, user: User) -> str:
+    auth_session = AuthSession(
+        user_id=user.id, created_at=transaction.now, expires_at=transaction.now + SESSION_LIFETIME
+    )
+    transaction.session.add(auth_session)
+    claims = {"sid": str(auth_session.id), "exp": auth_session.expires_at}
+    return jwt.encode(claims, _load_jwt_key(transaction), JWT_ALGORITHM)
+
+
+async def authenticate_token(transaction: Transaction, token: str) -> Identity:
+    try:
+        # The session row decides expiry, against the transaction's clock.
+        claims = jwt.decode(
+            token, _load_jwt_key(transaction), [JWT_ALGORITHM], options={"verify_exp": False}
+        )
+    except jwt.InvalidTokenError as error:
+        raise UnauthorizedError(f"token is invalid: {type(error).__name__}") from error
+    return await authenticate_session(transaction, UUID(claims["sid"]))
+
+
+async def authenticate_session(transaction: Transaction, auth_session_id: UUID) -> Identity:
+    user = await transaction.session.scalar(
+        select(User)
+        .join(AuthSession)
+        .where(AuthSession.id == auth_session_id, AuthSession.expires_at > transaction.now)
+    )
+    if user is None or user.suspended_at is not None:
+        raise UnauthorizedError(f"session {auth_session_id} is revoked or expired")
+    return Identity(user, auth_session_id)
+
+
+async def revoke_session(transaction: Transaction, auth_session_id: UUID) -> None:
+    await _revoke_sessions(transaction, col(AuthSession.id) == auth_session_id)
+
+
+async def revoke_user_sessions(transaction: Transaction, user_id: UUID) -> None:
+    await _revoke_sessions(transaction, col(AuthSession.user_id) == user_id)
+
+
+async def revoke_expired_sessions(transaction: Transaction) -> None:
+    await _revoke_sessions(transaction, col(AuthSession.expires_at) <= transaction.now)
+
+
+async def _revoke_sessions(transaction: Transaction, condition: ColumnElement[bool]) -> None:
+    # The lock waits for a handshake that is inserting its socket, so the next query sees it.
+    await transaction.session.exec(select(AuthSession.id).where(condition).with_for_update())
+    socket_ids = await transaction.session.exec(
+        select(SocketConnection.socket_id).join(AuthSession).where(condition)
+    )
+    for socket_id in socket_ids:
+        transaction.events.disconnect_socket(socket_id)
+    await transaction.session.exec(delete(AuthSession).where(condition))
+
+
+def _load_jwt_key(transaction: Transaction) -> jwt.Key:
+    return jwt.Key.load(transaction.runtime.settings.jwt_secret.get_secret_value(), JWT_ALGORITHM)

@@ -1,0 +1,48 @@
+"""Decoding of uploads and re-encoding without metadata."""
+
+import io
+from typing import BinaryIO
+
+from PIL import Image, ImageOps
+
+from rawan.photos.errors import PhotoFormatError, PhotoResolutionError
+from rawan.photos.schemas import PhotoSize
+
+ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
+MAX_MEGAPIXELS = 50
+MAX_SIDE_PIXELS = {PhotoSize.FULL: 1600, PhotoSize.THUMBNAIL: 480}
+WEBP_QUALITY = {PhotoSize.FULL: 75, PhotoSize.THUMBNAIL: 60}
+
+# Pillow's own limit only warns below twice its value; `_decode_image` enforces MAX_MEGAPIXELS.
+Image.MAX_IMAGE_PIXELS = None
+
+
+def encode_photo(file: BinaryIO) -> dict[PhotoSize, bytes]:
+    """Return an upright WebP image of each size."""
+    try:
+        image = _decode_image(file)
+    except (OSError, SyntaxError, ValueError) as error:
+        raise PhotoFormatError(f"image cannot be decoded: {type(error).__name__}") from error
+
+    contents = {}
+    for size in (PhotoSize.FULL, PhotoSize.THUMBNAIL):
+        image.thumbnail((MAX_SIDE_PIXELS[size], MAX_SIDE_PIXELS[size]))
+        output = io.BytesIO()
+        image.save(output, "WEBP", quality=WEBP_QUALITY[size])
+        contents[size] = output.getvalue()
+    return contents
+
+
+def _decode_image(file: BinaryIO) -> Image.Image:
+    # Image.open reads only the header, so the size is checked before any pixel is allocated.
+    with Image.open(file, formats=ACCEPTED_FORMATS) as source:
+        if source.width * source.height > MAX_MEGAPIXELS * 1_000_000:
+            raise PhotoResolutionError(f"image size is {source.size}", megapixels=MAX_MEGAPIXELS)
+        max_side = MAX_SIDE_PIXELS[PhotoSize.FULL]
+        source.thumbnail((max_side, max_side))
+        upright = ImageOps.exif_transpose(source).convert("RGBA")
+
+    # A new image carries no metadata, and gives transparent areas a white background.
+    image = Image.new("RGB", upright.size, "white")
+    image.paste(upright, mask=upright)
+    return image
