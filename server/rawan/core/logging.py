@@ -1,9 +1,14 @@
 """Structured logging: one JSON object per line, from this package and from libraries."""
 
 import logging
+import re
 
 import structlog
-from structlog.typing import Processor
+from structlog.typing import EventDict, Processor, WrappedLogger
+
+# At INFO these log every run of every periodic task, several lines a second.
+TASK_LOGGER_NAMES = ("celery.app.trace", "celery.beat", "celery.worker.strategy")
+PHONE_OR_CNIC_PATTERN = re.compile(r"\b(?:\d{5}-\d{7}-\d|\d{10,13})\b")
 
 
 def configure_logging(level: str, renderer: Processor | None = None) -> None:
@@ -25,8 +30,21 @@ def configure_logging(level: str, renderer: Processor | None = None) -> None:
             processors=[
                 structlog.stdlib.ProcessorFormatter.remove_processors_meta,
                 structlog.processors.format_exc_info,
+                _redact_exception,
                 renderer or structlog.processors.JSONRenderer(),
             ],
         )
     )
-    logging.basicConfig(level=level, handlers=[handler], force=True)
+    # At DEBUG, libraries log WebSocket frames, which hold tokens and messages.
+    library_level = "INFO" if level == "DEBUG" else level
+    logging.basicConfig(level=library_level, handlers=[handler], force=True)
+    logging.getLogger("rawan").setLevel(level)
+    for name in TASK_LOGGER_NAMES:
+        logging.getLogger(name).setLevel(logging.WARNING)
+
+
+def _redact_exception(_logger: WrappedLogger, _method_name: str, event: EventDict) -> EventDict:
+    """PostgreSQL quotes a row's values in the message of a constraint violation."""
+    if "exception" in event:
+        event["exception"] = PHONE_OR_CNIC_PATTERN.sub("[redacted]", event["exception"])
+    return event

@@ -1,14 +1,22 @@
-"""Request ids, the access log and the response to an unhandled exception."""
+"""Request ids, the access log, request metrics and the response to an unhandled exception."""
 
 import time
 from uuid import uuid4
 
 import structlog
+from prometheus_client import Histogram
 from starlette.datastructures import MutableHeaders
 from starlette.requests import Request
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from rawan.core.error_handlers import build_error_response
+
+REQUEST_DURATION = Histogram(
+    "rawan_http_request_duration_seconds",
+    "Duration of HTTP requests",
+    labelnames=["route", "status"],
+    buckets=[0.005, 0.01, 0.025, 0.05, 0.1, 0.25, 0.5, 1, 2.5, 15],
+)
 
 logger = structlog.get_logger()
 
@@ -44,11 +52,18 @@ class RequestContextMiddleware:
                     raise
                 response = build_error_response(Request(scope), error)
                 await response(scope, receive, send_with_headers)
-            # The query string is omitted: it holds positions and search text.
-            logger.info(
-                "request",
-                method=scope["method"],
-                path=scope["path"],
-                status=status_code,
-                duration_ms=round((time.perf_counter() - start_time) * 1000, 1),
-            )
+            _record_request(scope, status_code, time.perf_counter() - start_time)
+
+
+def _record_request(scope: Scope, status_code: int | None, duration_seconds: float) -> None:
+    # A path as the label would let clients create unlimited time series.
+    route_name = getattr(scope.get("route"), "name", None) or "other"
+    REQUEST_DURATION.labels(route_name, status_code).observe(duration_seconds)
+    # The query string is omitted: it holds positions and search text.
+    logger.info(
+        "request",
+        method=scope["method"],
+        path=scope["path"],
+        status=status_code,
+        duration_ms=round(duration_seconds * 1000, 1),
+    )

@@ -5,13 +5,21 @@ from celery import Celery
 from rawan.core.settings import Settings
 from rawan.runtime.periodic import TaskQueue
 
+BROKER_TIMEOUT_SECONDS = 5
+
 
 def create_celery_client(settings: Settings) -> Celery:
     celery_app = Celery("rawan", broker=settings.redis_url, set_as_current=False)
     celery_app.conf.update(
-        broker_transport_options={"global_keyprefix": f"{settings.redis_namespace}:"},
+        broker_transport_options={
+            "global_keyprefix": f"{settings.redis_namespace}:",
+            "socket_connect_timeout": BROKER_TIMEOUT_SECONDS,
+            "socket_timeout": BROKER_TIMEOUT_SECONDS,
+        },
         broker_connection_max_retries=None,
         beat_schedule={},
+        # This scheduler keeps no state file that a crash could corrupt.
+        beat_scheduler="celery.beat:Scheduler",
         task_default_queue=TaskQueue.DEFAULT.value,
         task_ignore_result=True,
         worker_enable_remote_control=False,

@@ -1,7 +1,10 @@
-from fastapi import APIRouter
+from http import HTTPStatus
+
+from fastapi import APIRouter, Response
 
 from rawan.core.schemas import Schema
 from rawan.geo.schemas import Coordinates
+from rawan.operations.readiness import Readiness, check_readiness
 from rawan.runtime.dependencies import RuntimeDep
 
 router = APIRouter(tags=["operations"])
@@ -22,6 +25,14 @@ class ServiceInfo(Schema):
 @router.get("/health")
 async def get_health() -> Health:
     return Health(status="ok")
+
+
+@router.get("/health/ready", include_in_schema=False)
+async def get_readiness(runtime: RuntimeDep, response: Response) -> Readiness:
+    readiness = await check_readiness(runtime)
+    if not readiness.is_ready:
+        response.status_code = HTTPStatus.SERVICE_UNAVAILABLE
+    return readiness
 
 
 @router.get("/service-info")

@@ -1,0 +1,54 @@
+"""The operator's commands: `rawan --help`."""
+
+import asyncio
+import sys
+from typing import Annotated
+
+import typer
+from asyncpg import PostgresError
+from sqlalchemy.exc import ProgrammingError
+
+from rawan.core.fields import parse_phone
+from rawan.core.settings import Settings, check_environment
+from rawan.operations.admin_accounts import grant_admin_role
+from rawan.operations.push import LoggingPushGateway
+from rawan.operations.sms_queue import QueuedSmsGateway
+from rawan.runtime.context import create_runtime
+from rawan.runtime.gateways import Gateways
+from rawan.runtime.transaction import open_transaction
+
+app = typer.Typer(add_completion=False, no_args_is_help=True, pretty_exceptions_enable=False)
+
+
+@app.callback()
+def describe_commands() -> None:
+    """Administer a Rawan server."""
+
+
+@app.command("create-admin")
+def create_admin(
+    phone: Annotated[str, typer.Option(help="Mobile number, such as 03001234567.")],
+) -> None:
+    """Give the admin role to a phone number. Its owner signs in with an SMS code as usual."""
+    try:
+        normalized_phone = parse_phone(phone)
+    except ValueError as error:
+        raise typer.BadParameter(str(error), param_hint="--phone") from error
+    check_environment(Settings)
+
+    try:
+        asyncio.run(_save_admin(Settings(), normalized_phone))
+    except (OSError, PostgresError) as error:
+        sys.exit(f"Cannot connect to DATABASE_URL: {error}")
+    except ProgrammingError:
+        sys.exit("The database schema is not current. Run `alembic upgrade head`.")
+    typer.echo(f"{normalized_phone} is an admin.")
+
+
+async def _save_admin(settings: Settings, phone: str) -> None:
+    runtime = create_runtime(settings, Gateways(QueuedSmsGateway(settings), LoggingPushGateway()))
+    try:
+        async with open_transaction(runtime) as transaction:
+            await grant_admin_role(transaction, phone)
+    finally:
+        await runtime.engine.dispose()
