@@ -1,9 +1,9 @@
 """Locality names for the browser preview's map."""
 
-import csv
 from pathlib import Path
 
 from rawan.core.translations import Locale
+from rawan.geo.files.places import PLACES_FILE_NAME, read_places
 from rawan.geo.schemas import Coordinates
 
 LABELLED_KINDS = {"city", "town", "suburb", "neighbourhood"}
@@ -14,13 +14,8 @@ class MapLabel(Coordinates):
 
 
 def load_map_labels(region_directory: Path, locale: Locale) -> list[MapLabel]:
-    with (region_directory / "places.csv").open(encoding="utf-8-sig", newline="") as file:
-        return [
-            MapLabel(
-                text=row[f"name_{locale}"] or row["name_en"],
-                lat=float(row["lat"]),
-                lng=float(row["lng"]),
-            )
-            for row in csv.DictReader(file)
-            if row["kind"] in LABELLED_KINDS
-        ]
+    return [
+        MapLabel(text=place.get_name(locale), lat=place.lat, lng=place.lng)
+        for place in read_places(region_directory / PLACES_FILE_NAME)
+        if place.kind in LABELLED_KINDS
+    ]

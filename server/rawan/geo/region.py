@@ -1,10 +1,15 @@
 """A region directory, loaded once per process."""
 
-import tomllib
 from dataclasses import dataclass
 from pathlib import Path
 from zoneinfo import ZoneInfo
 
+from rawan.geo.files.metadata import METADATA_FILE_NAME, read_metadata
+from rawan.geo.files.places import PLACES_FILE_NAME, read_places
+from rawan.geo.files.roads import ROADS_FILE_NAME, read_roads
+from rawan.geo.geocoding.gazetteer import Gazetteer
+from rawan.geo.projection import Projection
+from rawan.geo.routing.network import RoadNetwork
 from rawan.geo.schemas import Coordinates
 
 
@@ -14,13 +19,19 @@ class Region:
     time_zone: ZoneInfo
     center: Coordinates
     attribution: str
+    road_network: RoadNetwork
+    gazetteer: Gazetteer
 
 
 def load_region(region_directory: Path) -> Region:
-    metadata = tomllib.loads((region_directory / "region.toml").read_text("utf-8-sig"))
+    """Read and index the region's files. Raises `RegionFileError` for an invalid file."""
+    metadata = read_metadata(region_directory / METADATA_FILE_NAME)
+    projection = Projection(metadata.center)
     return Region(
-        name=metadata["name"],
-        time_zone=ZoneInfo(metadata["time_zone"]),
-        center=Coordinates(**metadata["center"]),
-        attribution=metadata["attribution"],
+        name=metadata.name,
+        time_zone=metadata.time_zone,
+        center=metadata.center,
+        attribution=metadata.attribution,
+        road_network=RoadNetwork(read_roads(region_directory / ROADS_FILE_NAME), projection),
+        gazetteer=Gazetteer(read_places(region_directory / PLACES_FILE_NAME), projection),
     )

@@ -1,3 +1,29 @@
-from fastapi import APIRouter
+from typing import Annotated
 
-router = APIRouter(tags=["places"])
+from fastapi import APIRouter, Depends, Query
+
+from rawan.accounts.dependencies import require_identity
+from rawan.core.pagination import Page
+from rawan.geo.schemas import Coordinates, PlaceMatch
+from rawan.places.schemas import PlaceSearchQuery
+from rawan.runtime.dependencies import LocaleDep, RuntimeDep
+
+SEARCH_RESULT_LIMIT = 10
+
+router = APIRouter(prefix="/places", tags=["places"], dependencies=[Depends(require_identity)])
+
+
+@router.get("/search")
+async def search_places(
+    query: Annotated[PlaceSearchQuery, Query()], runtime: RuntimeDep, locale: LocaleDep
+) -> Page[PlaceMatch]:
+    gazetteer = runtime.region.gazetteer
+    return Page(items=gazetteer.search_places(query.q, locale, query.origin, SEARCH_RESULT_LIMIT))
+
+
+@router.get("/reverse")
+async def reverse_geocode(
+    position: Annotated[Coordinates, Query()], runtime: RuntimeDep, locale: LocaleDep
+) -> PlaceMatch:
+    runtime.region.road_network.check_in_service_area(position)
+    return runtime.region.gazetteer.reverse_geocode(position, locale)

@@ -1,0 +1,89 @@
+"""Shortest paths between junctions."""
+
+from dataclasses import dataclass
+
+import numpy as np
+from scipy.sparse import csr_array
+from scipy.sparse.csgraph import dijkstra
+
+from rawan.geo.projection import FloatArray, IndexArray
+
+
+@dataclass(frozen=True)
+class Terminals:
+    """The junctions at which a path may start or end, and the extra cost of each."""
+
+    junctions: IndexArray
+    costs: FloatArray
+
+
+@dataclass(frozen=True)
+class GraphPath:
+    cost: float
+    source_index: int
+    target_index: int
+    arcs: IndexArray
+
+
+def select_cheapest(keys: IndexArray, costs: FloatArray) -> IndexArray:
+    """Return the index of the cheapest entry for each distinct key, in key order."""
+    order = np.argsort(costs)
+    return order[np.unique(keys[order], return_index=True)[1]]
+
+
+class JunctionGraph:
+    """A directed graph. `arcs` has one `[tail, head]` row per arc; parallel arcs are allowed."""
+
+    def __init__(self, arcs: IndexArray, costs: FloatArray, junction_count: int) -> None:
+        self._junction_count = junction_count
+        tails, heads = arcs.T
+        keys = tails * junction_count + heads
+        # A sparse matrix would sum the costs of parallel arcs.
+        self._arcs = select_cheapest(keys, costs)
+        self._keys = keys[self._arcs]
+        self._costs = costs[self._arcs]
+        self._heads = heads[self._arcs].astype(np.int32)
+        row_offsets = np.searchsorted(tails[self._arcs], np.arange(junction_count + 1))
+        self._row_offsets = row_offsets.astype(np.int32)
+
+    def find_path(
+        self, sources: Terminals, targets: Terminals, estimated_cost: float
+    ) -> GraphPath | None:
+        """Return the cheapest path from any source to any target, or None if there is none.
+
+        `estimated_cost` bounds the first search. It affects the running time, not the result.
+        """
+        matrix = self._build_matrix(sources)
+        for limit in sources.costs.min() + estimated_cost * np.array([1, 2, np.inf]):
+            (costs,), (predecessors,) = dijkstra(
+                matrix, indices=[self._junction_count], limit=limit, return_predecessors=True
+            )
+            total_costs = costs[targets.junctions] + targets.costs
+            # A target that the search did not reach costs more than this bound.
+            if total_costs.min() < limit + targets.costs.min():
+                break
+        else:
+            return None
+
+        target_index = int(total_costs.argmin())
+        junctions = [int(targets.junctions[target_index])]
+        while (predecessor := predecessors.item(junctions[-1])) != self._junction_count:
+            junctions.append(predecessor)
+        path = np.array(junctions[::-1])
+        keys = path[:-1] * self._junction_count + path[1:]
+        source_costs = np.where(sources.junctions == path[0], sources.costs, np.inf)
+        return GraphPath(
+            cost=float(total_costs[target_index]),
+            source_index=int(source_costs.argmin()),
+            target_index=target_index,
+            arcs=self._arcs[np.searchsorted(self._keys, keys)],
+        )
+
+    def _build_matrix(self, sources: Terminals) -> "csr_array[np.float64]":
+        """Append a virtual junction with an arc to each source: `dijkstra` takes no start costs."""
+        cheapest = select_cheapest(sources.junctions, sources.costs)
+        costs = np.concatenate([self._costs, sources.costs[cheapest]])
+        heads = np.concatenate([self._heads, sources.junctions[cheapest]], dtype=np.int32)
+        row_offsets = np.concatenate([self._row_offsets, [len(costs)]], dtype=np.int32)
+        size = self._junction_count + 1
+        return csr_array((costs, heads, row_offsets), shape=(size, size))
