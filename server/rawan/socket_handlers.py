@@ -18,9 +18,11 @@ from rawan.core.error_handlers import convert_exception
 from rawan.core.errors import NotFoundError, UnauthorizedError
 from rawan.core.schemas import Schema
 from rawan.core.validation_errors import build_validation_body
+from rawan.drivers.schemas import LocationBatchCreate
 from rawan.orders.access import is_order_member
 from rawan.realtime.events import Room, RoomType, format_member_room, format_user_room
 from rawan.rides.access import is_ride_member
+from rawan.rides.tracking import process_location_batch
 from rawan.runtime.context import Runtime
 from rawan.runtime.transaction import Transaction, open_transaction
 
@@ -52,6 +54,7 @@ def register_socket_handlers(runtime: Runtime) -> None:
     runtime.socket_server.on("disconnect", handle_disconnect)
     _register_event(runtime, "room:join", Room, _join_room)
     _register_event(runtime, "room:leave", Room, _leave_room)
+    _register_event(runtime, "driver:location", LocationBatchCreate, _receive_locations)
 
 
 async def _accept_connection(runtime: Runtime, socket_id: str, auth: object) -> None:
@@ -105,3 +108,9 @@ async def _join_room(transaction: Transaction, user: User, socket_id: str, room:
 
 async def _leave_room(transaction: Transaction, user: User, socket_id: str, room: Room) -> None:
     await transaction.runtime.socket_server.leave_room(socket_id, format_member_room(room, user.id))
+
+
+async def _receive_locations(
+    transaction: Transaction, user: User, _socket_id: str, batch: LocationBatchCreate
+) -> None:
+    await process_location_batch(transaction, user, batch)

@@ -11,6 +11,19 @@ down_revision = "0001"
 
 def upgrade() -> None:
     op.create_table(
+        "fare_rules",
+        sa.Column(
+            "vehicle_type",
+            sa.Enum("bike", "car", name="vehicletype", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("base_fare", sa.Integer(), nullable=False),
+        sa.Column("per_km", sa.Integer(), nullable=False),
+        sa.Column("per_min", sa.Integer(), nullable=False),
+        sa.Column("minimum_fare", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("vehicle_type", name=op.f("pk_fare_rules")),
+    )
+    op.create_table(
         "heartbeat",
         sa.Column("id", sa.Integer(), nullable=False),
         sa.Column("recorded_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
@@ -145,6 +158,79 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_blocks_blocked_id"), "blocks", ["blocked_id"], unique=False)
     op.create_table(
+        "driver_profiles",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "vehicle_type",
+            sa.Enum("bike", "car", name="vehicletype", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("vehicle_model", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("vehicle_color", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("plate", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("encrypted_cnic", sa.LargeBinary(), nullable=False),
+        sa.Column("licence_photo_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "approved",
+                "rejected",
+                "suspended",
+                name="driverstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("status_reason", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("applied_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("online", sa.Boolean(), nullable=False),
+        sa.Column("consecutive_timeout_count", sa.Integer(), nullable=False),
+        sa.Column("rating_sum", sa.Integer(), nullable=False),
+        sa.Column("rating_count", sa.Integer(), nullable=False),
+        sa.CheckConstraint(
+            "NOT online OR status = 'approved'",
+            name=op.f("ck_driver_profiles_online_requires_approval"),
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_driver_profiles_user_id")),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_driver_profiles")),
+    )
+    op.create_index(
+        "ix_driver_profiles_online",
+        "driver_profiles",
+        ["vehicle_type"],
+        unique=False,
+        postgresql_where=sa.text("online"),
+    )
+    op.create_index(
+        op.f("ix_driver_profiles_status_applied_at_user_id"),
+        "driver_profiles",
+        ["status", "applied_at", "user_id"],
+        unique=False,
+    )
+    op.create_table(
+        "earnings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("driver_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "job_type",
+            sa.Enum("ride", "delivery", name="jobtype", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("job_id", sa.Uuid(), nullable=False),
+        sa.Column("amount", sa.Integer(), nullable=False),
+        sa.Column("label", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("distance_km", sa.Float(), nullable=False),
+        sa.Column("at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["driver_id"], ["users.id"], name=op.f("fk_earnings_driver_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_earnings")),
+        sa.UniqueConstraint("job_id", name=op.f("uq_earnings_job_id")),
+    )
+    op.create_index(
+        op.f("ix_earnings_driver_id_at_id"), "earnings", ["driver_id", "at", "id"], unique=False
+    )
+    op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -204,6 +290,73 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "offers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "job_type",
+            sa.Enum("ride", "delivery", name="jobtype", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("job_id", sa.Uuid(), nullable=False),
+        sa.Column("search_round", sa.Integer(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("driver_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "vehicle_type",
+            sa.Enum("bike", "car", name="vehicletype", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open",
+                "accepted",
+                "declined",
+                "expired",
+                "withdrawn",
+                "released",
+                "finished",
+                name="offerstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("summary", postgresql.JSONB(), nullable=False),
+        sa.Column("approach", postgresql.JSONB(), nullable=False),
+        sa.Column("eta_min", sa.Integer(), nullable=False),
+        sa.Column("eta_calculated_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("accepted_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("picked_up_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("closed_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.ForeignKeyConstraint(["customer_id"], ["users.id"], name=op.f("fk_offers_customer_id")),
+        sa.ForeignKeyConstraint(["driver_id"], ["users.id"], name=op.f("fk_offers_driver_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_offers")),
+        sa.UniqueConstraint(
+            "job_id",
+            "driver_id",
+            "search_round",
+            name=op.f("uq_offers_job_id_driver_id_search_round"),
+        ),
+    )
+    op.create_index(op.f("ix_offers_closed_at"), "offers", ["closed_at"], unique=False)
+    op.create_index(
+        "uq_offers_driver",
+        "offers",
+        ["driver_id"],
+        unique=True,
+        postgresql_where=sa.text("closed_at IS NULL"),
+    )
+    op.create_index(
+        "uq_offers_job",
+        "offers",
+        ["job_id"],
+        unique=True,
+        postgresql_where=sa.text("closed_at IS NULL"),
+    )
+    op.create_table(
         "photos",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("owner_id", sa.Uuid(), nullable=False),
@@ -239,6 +392,98 @@ def upgrade() -> None:
         postgresql_where=sa.text("reference_count = 0"),
     )
     op.create_table(
+        "rides",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("driver_id", sa.Uuid(), nullable=True),
+        sa.Column("driver_may_call", sa.Boolean(), nullable=False),
+        sa.Column(
+            "vehicle_type",
+            sa.Enum("bike", "car", name="vehicletype", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "requested",
+                "accepted",
+                "arriving",
+                "in_progress",
+                "completed",
+                "cancelled",
+                "no_driver",
+                name="ridestatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("pickup", postgresql.JSONB(), nullable=False),
+        sa.Column("dropoff", postgresql.JSONB(), nullable=False),
+        sa.Column("distance_km", sa.Float(), nullable=False),
+        sa.Column("duration_min", sa.Integer(), nullable=False),
+        sa.Column("polyline", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("fare_rule", postgresql.JSONB(), nullable=False),
+        sa.Column("fare_estimate", sa.Integer(), nullable=False),
+        sa.Column("fare_recalculation", postgresql.JSONB(), nullable=True),
+        sa.Column("final_fare", sa.Integer(), nullable=True),
+        sa.Column("decline_count", sa.Integer(), nullable=False),
+        sa.Column(
+            "cancelled_by",
+            sa.Enum("customer", "driver", "admin", name="rideactor", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.Column(
+            "cancel_cause",
+            sa.Enum("no_show", "overdue", name="ridecancelcause", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.Column("cancel_reason", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("rating", sa.Integer(), nullable=True),
+        sa.Column("search_expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("no_show_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("overdue_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("updated_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("started_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("ended_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.ForeignKeyConstraint(["customer_id"], ["users.id"], name=op.f("fk_rides_customer_id")),
+        sa.ForeignKeyConstraint(["driver_id"], ["users.id"], name=op.f("fk_rides_driver_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_rides")),
+        sa.UniqueConstraint(
+            "customer_id", "client_id", name=op.f("uq_rides_customer_id_client_id")
+        ),
+    )
+    op.create_index(op.f("ix_rides_created_at_id"), "rides", ["created_at", "id"], unique=False)
+    op.create_index(
+        op.f("ix_rides_customer_id_created_at_id"),
+        "rides",
+        ["customer_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_rides_driver_id_created_at_id"),
+        "rides",
+        ["driver_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_rides_search_expires_at"),
+        "rides",
+        ["search_expires_at"],
+        unique=False,
+        postgresql_where=sa.text("search_expires_at IS NOT NULL"),
+    )
+    op.create_index(
+        "uq_rides_active",
+        "rides",
+        ["customer_id"],
+        unique=True,
+        postgresql_where=sa.text("ended_at IS NULL"),
+    )
+    op.create_table(
         "saved_places",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -263,6 +508,20 @@ def upgrade() -> None:
         postgresql_where=sa.text("kind <> 'other'"),
     )
     op.create_table(
+        "driver_locations",
+        sa.Column("driver_id", sa.Uuid(), nullable=False),
+        sa.Column("lat", sa.Float(), nullable=False),
+        sa.Column("lng", sa.Float(), nullable=False),
+        sa.Column("sampled_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["driver_id"],
+            ["driver_profiles.user_id"],
+            name=op.f("fk_driver_locations_driver_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("driver_id", name=op.f("pk_driver_locations")),
+    )
+    op.create_table(
         "push_tokens",
         sa.Column("token", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -280,6 +539,17 @@ def upgrade() -> None:
         op.f("ix_push_tokens_auth_session_id"), "push_tokens", ["auth_session_id"], unique=False
     )
     op.create_index(op.f("ix_push_tokens_user_id"), "push_tokens", ["user_id"], unique=False)
+    op.create_table(
+        "ride_samples",
+        sa.Column("ride_id", sa.Uuid(), nullable=False),
+        sa.Column("recorded_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("sampled_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("lat", sa.Float(), nullable=False),
+        sa.Column("lng", sa.Float(), nullable=False),
+        sa.Column("accuracy_m", sa.Float(), nullable=False),
+        sa.ForeignKeyConstraint(["ride_id"], ["rides.id"], name=op.f("fk_ride_samples_ride_id")),
+        sa.PrimaryKeyConstraint("ride_id", "recorded_at", name=op.f("pk_ride_samples")),
+    )
     op.create_table(
         "socket_connections",
         sa.Column("socket_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
@@ -303,9 +573,11 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_index(op.f("ix_socket_connections_auth_session_id"), table_name="socket_connections")
     op.drop_table("socket_connections")
+    op.drop_table("ride_samples")
     op.drop_index(op.f("ix_push_tokens_user_id"), table_name="push_tokens")
     op.drop_index(op.f("ix_push_tokens_auth_session_id"), table_name="push_tokens")
     op.drop_table("push_tokens")
+    op.drop_table("driver_locations")
     op.drop_index(
         op.f("ix_saved_places_user_id_kind"),
         table_name="saved_places",
@@ -313,10 +585,30 @@ def downgrade() -> None:
     )
     op.drop_table("saved_places")
     op.drop_index(
+        "uq_rides_active", table_name="rides", postgresql_where=sa.text("ended_at IS NULL")
+    )
+    op.drop_index(
+        op.f("ix_rides_search_expires_at"),
+        table_name="rides",
+        postgresql_where=sa.text("search_expires_at IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_rides_driver_id_created_at_id"), table_name="rides")
+    op.drop_index(op.f("ix_rides_customer_id_created_at_id"), table_name="rides")
+    op.drop_index(op.f("ix_rides_created_at_id"), table_name="rides")
+    op.drop_table("rides")
+    op.drop_index(
         "ix_photos_unattached", table_name="photos", postgresql_where=sa.text("reference_count = 0")
     )
     op.drop_index(op.f("ix_photos_owner_id_created_at"), table_name="photos")
     op.drop_table("photos")
+    op.drop_index(
+        "uq_offers_job", table_name="offers", postgresql_where=sa.text("closed_at IS NULL")
+    )
+    op.drop_index(
+        "uq_offers_driver", table_name="offers", postgresql_where=sa.text("closed_at IS NULL")
+    )
+    op.drop_index(op.f("ix_offers_closed_at"), table_name="offers")
+    op.drop_table("offers")
     op.drop_index(op.f("ix_notifications_user_id_created_at_id"), table_name="notifications")
     op.drop_index(
         "ix_notifications_unread",
@@ -331,6 +623,17 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_notifications_created_at"), table_name="notifications")
     op.drop_table("notifications")
+    op.drop_index(op.f("ix_earnings_driver_id_at_id"), table_name="earnings")
+    op.drop_table("earnings")
+    op.drop_index(
+        op.f("ix_driver_profiles_status_applied_at_user_id"), table_name="driver_profiles"
+    )
+    op.drop_index(
+        "ix_driver_profiles_online",
+        table_name="driver_profiles",
+        postgresql_where=sa.text("online"),
+    )
+    op.drop_table("driver_profiles")
     op.drop_index(op.f("ix_blocks_blocked_id"), table_name="blocks")
     op.drop_table("blocks")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
@@ -344,3 +647,4 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_sign_in_codes_created_at"), table_name="sign_in_codes")
     op.drop_table("sign_in_codes")
     op.drop_table("heartbeat")
+    op.drop_table("fare_rules")

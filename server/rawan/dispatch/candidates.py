@@ -1,0 +1,119 @@
+"""Queries for the drivers near a point."""
+
+import math
+from collections.abc import Collection
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Float, SQLColumnExpression
+from sqlmodel import and_, col, exists, func, or_, select
+
+from rawan.accounts.blocks import build_blocked_condition
+from rawan.accounts.models import User
+from rawan.dispatch.models import IS_OFFER_ACTIVE, Offer
+from rawan.dispatch.schemas import JobSummary, JobType, OfferStatus
+from rawan.drivers.models import DriverLocation, DriverProfile
+from rawan.geo.distance import EARTH_RADIUS_KM, Position
+from rawan.geo.schemas import Coordinates, VehicleType
+from rawan.runtime.transaction import Transaction
+
+SEARCH_RADIUS_KM = 5
+MAX_LOCATION_AGE = timedelta(minutes=2)
+MAX_NEARBY_DRIVERS = 10
+# A cell is about 220 m by 180 m at the latitude of Peshawar.
+GRID_CELLS_PER_DEGREE = 500.0
+SEARCH_RADIUS_DEGREES = math.degrees(SEARCH_RADIUS_KM / EARTH_RADIUS_KM)
+
+HAS_ACTIVE_OFFER = exists().where(col(Offer.driver_id) == DriverProfile.user_id, IS_OFFER_ACTIVE)
+HAS_ASSIGNMENT = HAS_ACTIVE_OFFER.where(col(Offer.status) == OfferStatus.ACCEPTED)
+
+
+@dataclass(frozen=True)
+class DriverSearch:
+    """A job that needs a driver. Each `search_round` offers it to a driver at most once."""
+
+    job_type: JobType
+    job_id: UUID
+    customer_id: UUID
+    vehicle_types: Collection[VehicleType]
+    summary: JobSummary
+    search_round: int = 1
+
+
+async def lock_nearest_candidate(
+    transaction: Transaction, search: DriverSearch
+) -> tuple[DriverLocation, VehicleType] | None:
+    distance = _build_distance(
+        col(DriverLocation.lat), col(DriverLocation.lng), search.summary.pickup
+    )
+    is_excluded = exists().where(
+        col(Offer.job_id) == search.job_id,
+        col(Offer.driver_id) == DriverProfile.user_id,
+        or_(Offer.search_round == search.search_round, Offer.status == OfferStatus.RELEASED),
+    )
+    result = await transaction.session.exec(
+        select(DriverLocation, col(DriverProfile.vehicle_type))
+        .join_from(DriverLocation, DriverProfile)
+        .join(User)
+        .where(
+            _build_available_condition(transaction.now, search.customer_id, search.vehicle_types),
+            distance <= SEARCH_RADIUS_DEGREES,
+            col(User.suspended_at).is_(None),
+            col(User.deletion_requested_at).is_(None),
+            ~HAS_ACTIVE_OFFER,
+            ~is_excluded,
+            ~build_blocked_condition(search.customer_id, col(DriverProfile.user_id)),
+        )
+        .order_by(distance)
+        .limit(1)
+        .with_for_update(of=DriverProfile, key_share=True, skip_locked=True)
+    )
+    return result.first()
+
+
+async def list_nearby_positions(
+    transaction: Transaction, viewer: User, center: Position, vehicle_type: VehicleType
+) -> list[Coordinates]:
+    """Return the rounded positions of free drivers, nearest first.
+
+    The radius and order use the rounded positions and blocks are ignored. Otherwise a caller
+    could locate a driver by moving `center`, or identify one by blocking them.
+    """
+    lat, lng = _round_to_grid(col(DriverLocation.lat)), _round_to_grid(col(DriverLocation.lng))
+    distance = _build_distance(lat, lng, center)
+    rows = await transaction.session.exec(
+        select(lat, lng)
+        .join_from(DriverLocation, DriverProfile)
+        .where(_build_available_condition(transaction.now, viewer.id, [vehicle_type]))
+        .where(distance <= SEARCH_RADIUS_DEGREES, ~HAS_ASSIGNMENT)
+        .order_by(distance)
+        .limit(MAX_NEARBY_DRIVERS)
+    )
+    return [Coordinates(lat=row_lat, lng=row_lng) for row_lat, row_lng in rows]
+
+
+def _build_available_condition(
+    now: datetime, customer_id: UUID, vehicle_types: Collection[VehicleType]
+) -> ColumnElement[bool]:
+    return and_(
+        col(DriverProfile.online),
+        col(DriverProfile.vehicle_type).in_(vehicle_types),
+        DriverProfile.user_id != customer_id,
+        DriverLocation.sampled_at >= now - MAX_LOCATION_AGE,
+    )
+
+
+def _round_to_grid(degrees: SQLColumnExpression[float]) -> ColumnElement[float]:
+    cell_index = func.round(degrees * GRID_CELLS_PER_DEGREE, type_=Float())
+    return cell_index / GRID_CELLS_PER_DEGREE
+
+
+def _build_distance(
+    lat: SQLColumnExpression[float], lng: SQLColumnExpression[float], center: Position
+) -> ColumnElement[float]:
+    """Build the equirectangular distance from `center`, in degrees of latitude."""
+    north = lat - center.lat
+    east = (lng - center.lng) * math.cos(math.radians(center.lat))
+    # Unlike a sum of squares, the point operator does not raise on floating-point underflow.
+    return func.point(east, north).op("<->", return_type=Float())(func.point(0.0, 0.0))
