@@ -10,6 +10,8 @@ from sqlalchemy.exc import ProgrammingError
 
 from rawan.core.fields import parse_phone
 from rawan.core.settings import Settings, check_environment
+from rawan.geo.errors import RegionFileError
+from rawan.geo.importer.command import import_region
 from rawan.operations.admin_accounts import grant_admin_role
 from rawan.operations.push import LoggingPushGateway
 from rawan.operations.sms_queue import QueuedSmsGateway
@@ -17,12 +19,13 @@ from rawan.runtime.context import create_runtime
 from rawan.runtime.gateways import Gateways
 from rawan.runtime.transaction import open_transaction
 
-app = typer.Typer(add_completion=False, no_args_is_help=True, pretty_exceptions_enable=False)
-
-
-@app.callback()
-def describe_commands() -> None:
-    """Administer a Rawan server."""
+app = typer.Typer(
+    help="Administer a Rawan server.",
+    add_completion=False,
+    no_args_is_help=True,
+    pretty_exceptions_enable=False,
+)
+app.command("import-region")(import_region)
 
 
 @app.command("create-admin")
@@ -38,6 +41,8 @@ def create_admin(
 
     try:
         asyncio.run(_save_admin(Settings(), normalized_phone))
+    except RegionFileError as error:
+        sys.exit(str(error))
     except (OSError, PostgresError) as error:
         sys.exit(f"Cannot connect to DATABASE_URL: {error}")
     except ProgrammingError:

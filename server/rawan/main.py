@@ -1,14 +1,19 @@
 """The production API: `python -m rawan.main`."""
 
+import sys
+
+import structlog
 import uvicorn
 from fastapi import FastAPI
 from prometheus_client import CollectorRegistry, start_http_server
 from prometheus_client.multiprocess import MultiProcessCollector
+from uvicorn.config import STARTUP_FAILURE
 
 from rawan.app import create_app
 from rawan.core.body_limit import MAX_JSON_BYTES
 from rawan.core.logging import configure_logging
 from rawan.core.settings import ApiSettings, Settings, check_environment
+from rawan.geo.errors import RegionFileError
 from rawan.operations.push import LoggingPushGateway
 from rawan.operations.sms_queue import QueuedSmsGateway
 from rawan.runtime.context import create_runtime
@@ -20,12 +25,19 @@ SHUTDOWN_TIMEOUT_SECONDS = 15
 # uvicorn kills a worker that misses its health check, as one may while it loads a large region.
 WORKER_HEALTH_CHECK_TIMEOUT_SECONDS = 60
 
+logger = structlog.get_logger()
+
 
 def create_production_app() -> FastAPI:
     settings = Settings()
     configure_logging(settings.log_level)
     gateways = Gateways(QueuedSmsGateway(settings), LoggingPushGateway())
-    return create_app(create_runtime(settings, gateways))
+    try:
+        return create_app(create_runtime(settings, gateways))
+    except RegionFileError as error:
+        logger.error("region_invalid", cause=str(error))
+        # uvicorn restarts a worker that exits with any other status.
+        sys.exit(STARTUP_FAILURE)
 
 
 def serve_metrics(api_settings: ApiSettings) -> None:

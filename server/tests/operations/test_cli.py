@@ -8,8 +8,8 @@ from rawan import cli
 from rawan.accounts.models import User
 from rawan.admin.models import AuditEntry
 from rawan.runtime.transaction import open_transaction
+from tests.support.ports import find_free_port
 from tests.support.responses import get_json
-from tests.support.smtp import find_free_port
 
 pytestmark = pytest.mark.usefixtures("production_environment")
 

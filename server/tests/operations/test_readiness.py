@@ -2,7 +2,7 @@ import socket
 from dataclasses import replace
 
 from rawan.core.database import create_database_engine
-from tests.support.smtp import find_free_port
+from tests.support.ports import find_free_port
 
 
 async def list_failed_checks(client):

@@ -12,8 +12,8 @@ from rawan.accounts.errors import SmsUnavailableError
 from rawan.operations.broker import create_celery_client
 from rawan.operations.sms_queue import QueuedSmsGateway
 from rawan.operations.sms_tasks import PROBE_SMTP_TASK
+from tests.support.ports import find_free_port
 from tests.support.responses import get_error_code, get_json
-from tests.support.smtp import find_free_port
 from tests.support.waiting import wait_until
 
 PHONE = "+923001234567"
@@ -40,14 +40,9 @@ async def request_code(client):
     return await client.post("/auth/code", json={"phone": PHONE})
 
 
-async def wait_for_code(smtp_server):
-    await wait_until(lambda: smtp_server.list_texts(PHONE))
-    return re.search(r"\d{6}", smtp_server.list_texts(PHONE)[0])[0]
-
-
 async def test_delivered_code_signs_in(worker, anonymous, smtp_server):
     await request_code(anonymous)
-    code = await wait_for_code(smtp_server)
+    code = await smtp_server.wait_for_code(PHONE)
 
     response = await anonymous.post("/auth/verify", json={"phone": PHONE, "code": code})
 
@@ -64,13 +59,13 @@ async def test_code_is_delivered_after_an_outage(
 
     create_celery_client(settings).send_task(PROBE_SMTP_TASK)
 
-    assert await wait_for_code(smtp_server)
+    assert await smtp_server.wait_for_code(PHONE)
 
 
 async def test_log_of_a_retry_omits_phone_and_code(worker, anonymous, smtp_server):
     smtp_server.recipient_reply_codes = [450]
     await request_code(anonymous)
-    code = await wait_for_code(smtp_server)
+    code = await smtp_server.wait_for_code(PHONE)
 
     worker.terminate()
     log = worker.stderr.read()

@@ -1,6 +1,6 @@
 """A real SMTP server on loopback that requires TLS and a login."""
 
-import socket
+import re
 import ssl
 from email import message_from_bytes, policy
 
@@ -8,13 +8,11 @@ import trustme
 from aiosmtpd.controller import Controller
 from aiosmtpd.smtp import AuthResult
 
+from tests.support.ports import find_free_port
+from tests.support.waiting import wait_until
+
 USERNAME = "rawan"
 PASSWORD = "smtp-test-password"
-
-
-def find_free_port():
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        return listener.getsockname()[1]
 
 
 def check_login(_server, _session, _envelope, _mechanism, credentials):
@@ -63,6 +61,10 @@ class SmtpServer:
     def list_texts(self, phone):
         recipient = f"{phone.removeprefix('+')}@sms.test"
         return [email.get_content().strip() for email in self.emails if email["To"] == recipient]
+
+    async def wait_for_code(self, phone):
+        await wait_until(lambda: self.list_texts(phone))
+        return re.search(r"\d{6}", self.list_texts(phone)[-1])[0]
 
     async def handle_RCPT(self, _server, _session, envelope, address, _options):  # noqa: N802
         if self.recipient_reply_codes:
