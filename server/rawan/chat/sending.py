@@ -1,0 +1,114 @@
+"""Storing a message once and announcing it."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from sqlmodel import case, col, func, select, update
+
+from rawan.accounts.models import User
+from rawan.accounts.service import lock_user
+from rawan.chat.errors import ChatBlockedError, MessageLimitError, ThreadReadOnlyError
+from rawan.chat.history import build_message_public
+from rawan.chat.lookup import find_or_create_thread
+from rawan.chat.models import Message, Thread, ThreadMember
+from rawan.chat.schemas import MessageCreate, MessageEvent, MessagePublic, ThreadPublic
+from rawan.chat.threads import PREVIEW_LENGTH, load_thread, load_thread_by_member
+from rawan.notifications.models import NotificationTarget
+from rawan.notifications.service import notify_user
+from rawan.photos.models import PhotoPurpose
+from rawan.photos.service import replace_attached_photos
+from rawan.runtime.transaction import Transaction
+
+MAX_MESSAGES_PER_MINUTE = 60
+
+
+async def send_message(transaction: Transaction, user: User, values: MessageCreate) -> MessageEvent:
+    await lock_user(transaction, user.id)
+    # A retry is answered before any check: its thread may have become read-only or blocked.
+    stored_message = await transaction.session.scalar(
+        select(Message).where(Message.sender_id == user.id, Message.client_id == values.client_id)
+    )
+    if stored_message is not None:
+        thread = await load_thread(transaction, user, stored_message.thread_id)
+        return MessageEvent(message=build_message_public(stored_message), thread=thread)
+
+    thread = await _load_writable_thread(transaction, user, values)
+    await _check_rate_limit(transaction, user)
+    message = build_message_public(await _append_message(transaction, user, thread.id, values))
+
+    events = {
+        member_id: MessageEvent(message=message, thread=view)
+        for member_id, view in (await load_thread_by_member(transaction, thread.id)).items()
+    }
+    for member_id, event in events.items():
+        transaction.events.emit_to_user(member_id, "message:new", event)
+    await _notify_recipient(transaction, user, thread.counterpart.id, message)
+    return events[user.id]
+
+
+async def _load_writable_thread(
+    transaction: Transaction, user: User, values: MessageCreate
+) -> ThreadPublic:
+    destination = values.get_destination()
+    if isinstance(destination, UUID):
+        thread_id = destination
+    else:
+        thread_id = await find_or_create_thread(transaction, user, destination)
+    thread = await load_thread(transaction, user, thread_id)
+    if thread.is_blocked:
+        raise ChatBlockedError(f"a member of thread {thread_id} has blocked the other")
+    if thread.is_read_only:
+        raise ThreadReadOnlyError(f"thread {thread_id} is read-only")
+    return thread
+
+
+async def _check_rate_limit(transaction: Transaction, user: User) -> None:
+    is_recent = Message.sent_at > transaction.now - timedelta(minutes=1)
+    result = await transaction.session.exec(
+        select(func.count()).where(Message.sender_id == user.id, is_recent)
+    )
+    if result.one() >= MAX_MESSAGES_PER_MINUTE:
+        raise MessageLimitError(f"user {user.id} reached the limit", count=MAX_MESSAGES_PER_MINUTE)
+
+
+async def _append_message(
+    transaction: Transaction, sender: User, thread_id: UUID, values: MessageCreate
+) -> Message:
+    await replace_attached_photos(
+        transaction, sender.id, PhotoPurpose.CHAT, new_ids=[values.photo_id]
+    )
+    # The lock lasts until the commit, so messages become visible in sequence order.
+    thread = await transaction.session.get_one(
+        Thread, thread_id, with_for_update={"key_share": True}, populate_existing=True
+    )
+    thread.last_sequence += 1
+    message = Message(
+        thread_id=thread_id,
+        sequence=thread.last_sequence,
+        sender_id=sender.id,
+        client_id=values.client_id,
+        text=values.text or None,
+        photo_id=values.photo_id,
+        sent_at=transaction.now,
+    )
+    transaction.session.add(message)
+    unread_increment = case((col(ThreadMember.user_id) == sender.id, 0), else_=1)
+    await transaction.session.exec(
+        update(ThreadMember)
+        .where(col(ThreadMember.thread_id) == thread_id)
+        .values(last_at=transaction.now, unread_count=ThreadMember.unread_count + unread_increment)
+    )
+    return message
+
+
+async def _notify_recipient(
+    transaction: Transaction, sender: User, recipient_id: UUID, message: MessagePublic
+) -> None:
+    await notify_user(
+        transaction,
+        recipient_id,
+        "chat_message" if message.text else "chat_photo",
+        target=NotificationTarget.THREAD,
+        target_id=message.thread_id,
+        parameters={"name": sender.name, "text": (message.text or "")[:PREVIEW_LENGTH]},
+    )

@@ -1,0 +1,90 @@
+"""Listings, rides and orders in the one shape that chat needs."""
+
+from collections.abc import Iterable
+from dataclasses import dataclass
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import (
+    Row,
+    Select,
+    Uuid,
+    any_,
+    bindparam,
+    case,
+    cast,
+    literal,
+    null,
+    select,
+    union_all,
+)
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlmodel import col
+
+from rawan.accounts.models import User
+from rawan.chat.models import SubjectType
+from rawan.chat.schemas import SubjectPublic, SubjectReference
+from rawan.core.errors import NotFoundError
+from rawan.listings.models import Listing, ListingStatus
+from rawan.listings.visibility import IS_SELLER_VISIBLE
+from rawan.photos.urls import build_photo_url
+from rawan.runtime.transaction import Transaction
+
+ANY_SUBJECT_ID = any_(bindparam("subject_ids", type_=ARRAY(Uuid)))
+
+SELECT_LISTINGS: Select[*tuple[Any, ...]] = (
+    select(
+        literal(SubjectType.LISTING.value).label("type"),
+        col(Listing.id),
+        col(Listing.title),
+        col(Listing.price),
+        cast(null(), Uuid).label("customer_id"),
+        col(Listing.seller_id).label("provider_id"),
+        literal(False).label("has_ended"),
+        col(Listing.photo_ids)[1].label("photo_id"),
+        case((IS_SELLER_VISIBLE, col(Listing.status)), else_=ListingStatus.REMOVED.value).label(
+            "listing_status"
+        ),
+    )
+    .join_from(Listing, User)
+    .where(col(Listing.id) == ANY_SUBJECT_ID)
+)
+SELECT_SUBJECTS = union_all(SELECT_LISTINGS)
+
+
+@dataclass(frozen=True)
+class Subject:
+    """`customer_id` is None for a listing. `provider_id` is None for a job without a driver."""
+
+    summary: SubjectPublic
+    customer_id: UUID | None
+    provider_id: UUID | None
+    has_ended: bool
+
+
+async def load_subjects(
+    transaction: Transaction, subject_ids: Iterable[UUID]
+) -> dict[UUID, Subject]:
+    connection = await transaction.session.connection()
+    result = await connection.execute(SELECT_SUBJECTS, {"subject_ids": list(subject_ids)})
+    return {row.id: _build_subject(row) for row in result}
+
+
+async def load_subject(transaction: Transaction, reference: SubjectReference) -> Subject:
+    subject = (await load_subjects(transaction, [reference.id])).get(reference.id)
+    if subject is None or subject.summary.type != reference.type:
+        raise NotFoundError(f"{reference.type} {reference.id} does not exist")
+    return subject
+
+
+def _build_subject(row: Row[*tuple[Any, ...]]) -> Subject:
+    is_removed = row.listing_status == ListingStatus.REMOVED
+    summary = SubjectPublic(
+        type=row.type,
+        id=row.id,
+        title=row.title,
+        price=None if is_removed else row.price,
+        thumbnail_url=None if is_removed else build_photo_url(row.photo_id),
+        listing_status=row.listing_status,
+    )
+    return Subject(summary, row.customer_id, row.provider_id, row.has_ended)
