@@ -231,6 +231,100 @@ def upgrade() -> None:
         op.f("ix_earnings_driver_id_at_id"), "earnings", ["driver_id", "at", "id"], unique=False
     )
     op.create_table(
+        "listings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), sa.Identity(always=False), nullable=False),
+        sa.Column("seller_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum("item", "service", name="listingtype", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "phones",
+                "electronics",
+                "vehicles",
+                "household",
+                "fashion",
+                "livestock",
+                "tools",
+                "plumbing",
+                "electrical",
+                "construction",
+                "tailoring",
+                "tutoring",
+                "repair",
+                "transport",
+                "other",
+                name="listingcategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("description", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("price", sa.Integer(), nullable=True),
+        sa.Column("price_note", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("service_area", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("search_key", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("photo_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("lat", sa.Float(), nullable=False),
+        sa.Column("lng", sa.Float(), nullable=False),
+        sa.Column("mercator_x", sa.Float(), nullable=False),
+        sa.Column("mercator_y", sa.Float(), nullable=False),
+        sa.Column("locality_names", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "active", "sold", "removed", name="listingstatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("sold_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.CheckConstraint(
+            "status <> 'sold' OR (type = 'item' AND sold_at IS NOT NULL)",
+            name=op.f("ck_listings_sold"),
+        ),
+        sa.ForeignKeyConstraint(["seller_id"], ["users.id"], name=op.f("fk_listings_seller_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_listings")),
+        sa.UniqueConstraint("seller_id", "client_id", name=op.f("uq_listings_seller_id_client_id")),
+    )
+    op.create_index(
+        "ix_listings_feed",
+        "listings",
+        [
+            sa.literal_column("point(mercator_x, mercator_y)"),
+            "sequence",
+            "category",
+            "type",
+            "price",
+        ],
+        unique=False,
+        postgresql_using="gist",
+        postgresql_where=sa.text("status <> 'removed'"),
+    )
+    op.create_index(
+        op.f("ix_listings_search_key"),
+        "listings",
+        ["search_key"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_key": "gin_trgm_ops"},
+        postgresql_with={"fastupdate": "off"},
+        postgresql_where=sa.text("status <> 'removed'"),
+    )
+    op.create_index(
+        op.f("ix_listings_seller_id_created_at_id"),
+        "listings",
+        ["seller_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -508,6 +602,28 @@ def upgrade() -> None:
         postgresql_where=sa.text("kind <> 'other'"),
     )
     op.create_table(
+        "threads",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "subject_type",
+            sa.Enum("listing", "ride", "order", name="subjecttype", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("subject_id", sa.Uuid(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("provider_id", sa.Uuid(), nullable=False),
+        sa.Column("last_sequence", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["customer_id"], ["users.id"], name=op.f("fk_threads_customer_id")),
+        sa.ForeignKeyConstraint(["provider_id"], ["users.id"], name=op.f("fk_threads_provider_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_threads")),
+        sa.UniqueConstraint(
+            "subject_id",
+            "customer_id",
+            "provider_id",
+            name=op.f("uq_threads_subject_id_customer_id_provider_id"),
+        ),
+    )
+    op.create_table(
         "driver_locations",
         sa.Column("driver_id", sa.Uuid(), nullable=False),
         sa.Column("lat", sa.Float(), nullable=False),
@@ -520,6 +636,34 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("driver_id", name=op.f("pk_driver_locations")),
+    )
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("photo_id", sa.Uuid(), nullable=True),
+        sa.Column("sent_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_messages_sender_id")),
+        sa.ForeignKeyConstraint(
+            ["thread_id"], ["threads.id"], name=op.f("fk_messages_thread_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint("sender_id", "client_id", name=op.f("uq_messages_sender_id_client_id")),
+        sa.UniqueConstraint("thread_id", "sequence", name=op.f("uq_messages_thread_id_sequence")),
+    )
+    op.create_index(
+        op.f("ix_messages_photo_id"),
+        "messages",
+        ["photo_id"],
+        unique=False,
+        postgresql_where=sa.text("photo_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_messages_sender_id_sent_at"), "messages", ["sender_id", "sent_at"], unique=False
     )
     op.create_table(
         "push_tokens",
@@ -539,6 +683,57 @@ def upgrade() -> None:
         op.f("ix_push_tokens_auth_session_id"), "push_tokens", ["auth_session_id"], unique=False
     )
     op.create_index(op.f("ix_push_tokens_user_id"), "push_tokens", ["user_id"], unique=False)
+    op.create_table(
+        "reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("reported_user_id", sa.Uuid(), nullable=False),
+        sa.Column("listing_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "scam",
+                "prohibited",
+                "offensive",
+                "harassment",
+                "spam",
+                "other",
+                name="reportreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("note", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("open", "closed", name="reportstatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["listing_id"], ["listings.id"], name=op.f("fk_reports_listing_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["reported_user_id"], ["users.id"], name=op.f("fk_reports_reported_user_id")
+        ),
+        sa.ForeignKeyConstraint(["reporter_id"], ["users.id"], name=op.f("fk_reports_reporter_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
+        sa.UniqueConstraint(
+            "reporter_id", "client_id", name=op.f("uq_reports_reporter_id_client_id")
+        ),
+    )
+    op.create_index(op.f("ix_reports_listing_id"), "reports", ["listing_id"], unique=False)
+    op.create_index(
+        op.f("ix_reports_reported_user_id"), "reports", ["reported_user_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_reports_status_created_at_id"),
+        "reports",
+        ["status", "created_at", "id"],
+        unique=False,
+    )
     op.create_table(
         "ride_samples",
         sa.Column("ride_id", sa.Uuid(), nullable=False),
@@ -568,16 +763,67 @@ def upgrade() -> None:
         ["auth_session_id"],
         unique=False,
     )
+    op.create_table(
+        "thread_members",
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("counterpart_id", sa.Uuid(), nullable=False),
+        sa.Column("unread_count", sa.Integer(), nullable=False),
+        sa.Column("last_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["counterpart_id"], ["users.id"], name=op.f("fk_thread_members_counterpart_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["thread_id"],
+            ["threads.id"],
+            name=op.f("fk_thread_members_thread_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_thread_members_user_id")),
+        sa.PrimaryKeyConstraint("thread_id", "user_id", name=op.f("pk_thread_members")),
+    )
+    op.create_index(
+        "ix_thread_members_unread",
+        "thread_members",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("unread_count > 0"),
+    )
+    op.create_index(
+        op.f("ix_thread_members_user_id_last_at_thread_id"),
+        "thread_members",
+        ["user_id", "last_at", "thread_id"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_thread_members_user_id_last_at_thread_id"), table_name="thread_members")
+    op.drop_index(
+        "ix_thread_members_unread",
+        table_name="thread_members",
+        postgresql_where=sa.text("unread_count > 0"),
+    )
+    op.drop_table("thread_members")
     op.drop_index(op.f("ix_socket_connections_auth_session_id"), table_name="socket_connections")
     op.drop_table("socket_connections")
     op.drop_table("ride_samples")
+    op.drop_index(op.f("ix_reports_status_created_at_id"), table_name="reports")
+    op.drop_index(op.f("ix_reports_reported_user_id"), table_name="reports")
+    op.drop_index(op.f("ix_reports_listing_id"), table_name="reports")
+    op.drop_table("reports")
     op.drop_index(op.f("ix_push_tokens_user_id"), table_name="push_tokens")
     op.drop_index(op.f("ix_push_tokens_auth_session_id"), table_name="push_tokens")
     op.drop_table("push_tokens")
+    op.drop_index(op.f("ix_messages_sender_id_sent_at"), table_name="messages")
+    op.drop_index(
+        op.f("ix_messages_photo_id"),
+        table_name="messages",
+        postgresql_where=sa.text("photo_id IS NOT NULL"),
+    )
+    op.drop_table("messages")
     op.drop_table("driver_locations")
+    op.drop_table("threads")
     op.drop_index(
         op.f("ix_saved_places_user_id_kind"),
         table_name="saved_places",
@@ -623,6 +869,22 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_notifications_created_at"), table_name="notifications")
     op.drop_table("notifications")
+    op.drop_index(op.f("ix_listings_seller_id_created_at_id"), table_name="listings")
+    op.drop_index(
+        op.f("ix_listings_search_key"),
+        table_name="listings",
+        postgresql_using="gin",
+        postgresql_ops={"search_key": "gin_trgm_ops"},
+        postgresql_with={"fastupdate": "off"},
+        postgresql_where=sa.text("status <> 'removed'"),
+    )
+    op.drop_index(
+        "ix_listings_feed",
+        table_name="listings",
+        postgresql_using="gist",
+        postgresql_where=sa.text("status <> 'removed'"),
+    )
+    op.drop_table("listings")
     op.drop_index(op.f("ix_earnings_driver_id_at_id"), table_name="earnings")
     op.drop_table("earnings")
     op.drop_index(

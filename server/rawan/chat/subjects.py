@@ -18,8 +18,8 @@ from sqlalchemy import (
     select,
     union_all,
 )
-from sqlalchemy.dialects.postgresql import ARRAY
-from sqlmodel import col
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB
+from sqlmodel import col, func, type_coerce
 
 from rawan.accounts.models import User
 from rawan.chat.models import SubjectType
@@ -28,6 +28,7 @@ from rawan.core.errors import NotFoundError
 from rawan.listings.models import Listing, ListingStatus
 from rawan.listings.visibility import IS_SELLER_VISIBLE
 from rawan.photos.urls import build_photo_url
+from rawan.rides.models import Ride
 from rawan.runtime.transaction import Transaction
 
 ANY_SUBJECT_ID = any_(bindparam("subject_ids", type_=ARRAY(Uuid)))
@@ -49,7 +50,18 @@ SELECT_LISTINGS: Select[*tuple[Any, ...]] = (
     .join_from(Listing, User)
     .where(col(Listing.id) == ANY_SUBJECT_ID)
 )
-SELECT_SUBJECTS = union_all(SELECT_LISTINGS)
+SELECT_RIDES: Select[*tuple[Any, ...]] = select(
+    literal(SubjectType.RIDE.value).label("type"),
+    col(Ride.id),
+    type_coerce(Ride.dropoff, JSONB)["label"].astext.label("title"),
+    func.coalesce(Ride.final_fare, Ride.fare_estimate).label("price"),
+    col(Ride.customer_id),
+    col(Ride.driver_id).label("provider_id"),
+    col(Ride.ended_at).is_not(None).label("has_ended"),
+    null().label("photo_id"),
+    null().label("listing_status"),
+).where(col(Ride.id) == ANY_SUBJECT_ID)
+SELECT_SUBJECTS = union_all(SELECT_LISTINGS, SELECT_RIDES)
 
 
 @dataclass(frozen=True)

@@ -26,16 +26,20 @@ async def test_third_user_cannot_send_to_a_thread(other_user, thread_id):
     assert get_error_code(await post_message(other_user, threadId=thread_id)) == "not_found"
 
 
-async def test_third_user_cannot_join_the_room(other_user, thread_id, connect_socket):
+async def test_third_user_cannot_join_the_room(
+    customer, other_user, listing_subject, connect_socket
+):
     socket = await connect_socket(other_user.token)
+    thread_id = (await send_message(customer, subject=listing_subject))["threadId"]
 
     error = await socket.call("room:join", {"type": "thread", "id": thread_id})
 
     assert error["code"] == "not_found"
 
 
-async def test_member_joins_the_room(seller, thread_id, connect_socket):
+async def test_member_joins_the_room(customer, seller, listing_subject, connect_socket):
     socket = await connect_socket(seller.token)
+    thread_id = (await send_message(customer, subject=listing_subject))["threadId"]
 
     assert await socket.call("room:join", {"type": "thread", "id": thread_id}) is None
 
