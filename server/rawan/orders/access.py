@@ -1,8 +1,27 @@
+"""Who may read or change an order. To anyone else it does not exist."""
+
 from uuid import UUID
 
 from rawan.accounts.models import User
+from rawan.core.errors import NotFoundError
+from rawan.orders.models import Order
 from rawan.runtime.transaction import Transaction
 
 
 async def is_order_member(transaction: Transaction, user: User, order_id: UUID) -> bool:
-    return False
+    order = await transaction.session.get(Order, order_id)
+    return order is not None and user.id in order.party_ids.values()
+
+
+def check_order_member(order: Order, user: User) -> None:
+    if user.id not in order.party_ids.values():
+        raise NotFoundError(f"user {user.id} is not a party of order {order.id}")
+
+
+async def lock_order(transaction: Transaction, order_id: UUID) -> Order:
+    order = await transaction.session.get(
+        Order, order_id, with_for_update={"key_share": True}, populate_existing=True
+    )
+    if order is None:
+        raise NotFoundError(f"order {order_id} does not exist")
+    return order

@@ -1,0 +1,71 @@
+"""Matching of a search query against restaurant and dish names."""
+
+from sqlalchemy import ColumnElement
+from sqlalchemy.orm import Mapped
+from sqlmodel import and_, false, or_
+
+from rawan.core.text import build_search_key
+
+# A vendor writes a menu in one script, and customers search in English, Urdu and Pashto.
+SYNONYM_GROUPS = (
+    "beef بیف",
+    "biryani biriyani بریانی",
+    "bolani بولانی",
+    "burger برگر",
+    "chaat چاٹ",
+    "chai tea چائے چای",
+    "chapli چپلی",
+    "chicken murgh چکن مرغ چرګ",
+    "daal dal دال",
+    "fish machli مچھلی",
+    "fries chips فرائز چپس",
+    "halwa حلوہ حلوا",
+    "jalebi جلیبی",
+    "kabab kebab کباب",
+    "kabuli کابلی قابلی",
+    "karahi karhai کڑاہی کڑھائی کړایي",
+    "kheer کھیر",
+    "lassi لسی شوملې",
+    "mantu منتو",
+    "mutton مٹن",
+    "naan nan roti نان روٹی ډوډۍ",
+    "pakora پکوڑا پکوڑے",
+    "paratha پراٹھا پراټه",
+    "pizza پیزا",
+    "pulao pilau palaw پلاؤ پولاو",
+    "qehwa kahwa قہوہ",
+    "raita رائتہ",
+    "rice chawal چاول وریژې",
+    "roll رول",
+    "salad سلاد",
+    "samosa سموسہ سموسے",
+    "seekh سیخ",
+    "shawarma شوارما",
+    "tikka تکہ",
+)
+
+
+def _build_synonym_index() -> dict[str, list[str]]:
+    groups = [build_search_key(group).split() for group in SYNONYM_GROUPS]
+    return {word: group for group in groups for word in group}
+
+
+SYNONYMS_BY_WORD = _build_synonym_index()
+
+
+def build_match_condition(key_column: Mapped[str], query: str) -> ColumnElement[bool]:
+    """Require every word of `query`, or a synonym of it, in `key_column`."""
+    conditions = [
+        _build_word_condition(key_column, word) for word in build_search_key(query).split()
+    ]
+    return and_(*conditions) if conditions else false()
+
+
+def _build_word_condition(key_column: Mapped[str], word: str) -> ColumnElement[bool]:
+    # A search key is alphanumeric, so it has no LIKE or regular expression metacharacter.
+    condition = key_column.like(f"%{word}%")
+    if word not in SYNONYMS_BY_WORD:
+        return condition
+    # A synonym must be a whole word: "chai" would otherwise find "steak" through "tea".
+    synonyms = "|".join(SYNONYMS_BY_WORD[word])
+    return or_(condition, key_column.regexp_match(f"(^| )({synonyms})( |$)"))
