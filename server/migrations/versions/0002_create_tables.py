@@ -486,6 +486,51 @@ def upgrade() -> None:
         postgresql_where=sa.text("reference_count = 0"),
     )
     op.create_table(
+        "restaurants",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("search_key", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("phone", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("photo_id", sa.Uuid(), nullable=True),
+        sa.Column("location", postgresql.JSONB(), nullable=False),
+        sa.Column("lat", sa.Float(), nullable=False),
+        sa.Column("lng", sa.Float(), nullable=False),
+        sa.Column("locality_names", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("delivery_fee", sa.Integer(), nullable=False),
+        sa.Column("min_order", sa.Integer(), nullable=False),
+        sa.Column("delivery_radius_km", sa.Integer(), nullable=False),
+        sa.Column("is_open", sa.Boolean(), nullable=False),
+        sa.Column("missed_order_count", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "approved",
+                "rejected",
+                "suspended",
+                name="restaurantstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("status_reason", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("applied_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.CheckConstraint(
+            "status = 'approved' OR NOT is_open", name=op.f("ck_restaurants_open_only_if_approved")
+        ),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_restaurants_owner_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_restaurants")),
+        sa.UniqueConstraint("owner_id", name=op.f("uq_restaurants_owner_id")),
+    )
+    op.create_index(
+        op.f("ix_restaurants_status_applied_at_id"),
+        "restaurants",
+        ["status", "applied_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "rides",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("client_id", sa.Uuid(), nullable=False),
@@ -638,6 +683,36 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("driver_id", name=op.f("pk_driver_locations")),
     )
     op.create_table(
+        "menu_items",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("restaurant_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("category", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("category_index", sa.Integer(), nullable=False),
+        sa.Column("item_index", sa.Integer(), nullable=False),
+        sa.Column("name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("description", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("search_key", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("price", sa.Integer(), nullable=False),
+        sa.Column("photo_id", sa.Uuid(), nullable=True),
+        sa.Column("available", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["restaurant_id"], ["restaurants.id"], name=op.f("fk_menu_items_restaurant_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_menu_items")),
+        sa.UniqueConstraint(
+            "restaurant_id", "client_id", name=op.f("uq_menu_items_restaurant_id_client_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_menu_items_search_key"),
+        "menu_items",
+        ["search_key"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_key": "gin_trgm_ops"},
+    )
+    op.create_table(
         "messages",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("thread_id", sa.Uuid(), nullable=False),
@@ -664,6 +739,112 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_messages_sender_id_sent_at"), "messages", ["sender_id", "sent_at"], unique=False
+    )
+    op.create_table(
+        "orders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "number",
+            sa.Integer(),
+            sa.Identity(always=False, minvalue=1000, maxvalue=9999, cycle=True),
+            nullable=False,
+        ),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("restaurant_id", sa.Uuid(), nullable=False),
+        sa.Column("vendor_id", sa.Uuid(), nullable=False),
+        sa.Column("courier_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "placed",
+                "accepted",
+                "preparing",
+                "ready",
+                "on_the_way",
+                "delivered",
+                "rejected",
+                "cancelled",
+                name="orderstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("lines", postgresql.JSONB(), nullable=False),
+        sa.Column("subtotal", sa.Integer(), nullable=False),
+        sa.Column("delivery_fee", sa.Integer(), nullable=False),
+        sa.Column("total", sa.Integer(), nullable=False),
+        sa.Column("note", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("pickup", postgresql.JSONB(), nullable=False),
+        sa.Column("address", postgresql.JSONB(), nullable=False),
+        sa.Column("trip", postgresql.JSONB(), nullable=False),
+        sa.Column("driver_may_call", sa.Boolean(), nullable=False),
+        sa.Column("is_vendor_delivery", sa.Boolean(), nullable=False),
+        sa.Column("courier_search_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("search_round", sa.Integer(), nullable=False),
+        sa.Column("next_round_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("estimated_ready_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("estimated_arrival_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("overdue_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column(
+            "end_cause",
+            sa.Enum(
+                "rejected_by_vendor",
+                "not_answered",
+                "cancelled_by_customer",
+                "cancelled_by_vendor",
+                "cancelled_by_courier",
+                "cancelled_by_admin",
+                "restaurant_suspended",
+                "no_courier",
+                "overdue",
+                name="orderendcause",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("end_reason", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("updated_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("ready_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("picked_up_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("ended_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.CheckConstraint("total = subtotal + delivery_fee", name=op.f("ck_orders_total")),
+        sa.ForeignKeyConstraint(["courier_id"], ["users.id"], name=op.f("fk_orders_courier_id")),
+        sa.ForeignKeyConstraint(["customer_id"], ["users.id"], name=op.f("fk_orders_customer_id")),
+        sa.ForeignKeyConstraint(
+            ["restaurant_id"], ["restaurants.id"], name=op.f("fk_orders_restaurant_id")
+        ),
+        sa.ForeignKeyConstraint(["vendor_id"], ["users.id"], name=op.f("fk_orders_vendor_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_orders")),
+        sa.UniqueConstraint(
+            "customer_id", "client_id", name=op.f("uq_orders_customer_id_client_id")
+        ),
+    )
+    op.create_index(
+        "ix_orders_active",
+        "orders",
+        ["customer_id"],
+        unique=False,
+        postgresql_where=sa.text("ended_at IS NULL"),
+    )
+    op.create_index(op.f("ix_orders_courier_id"), "orders", ["courier_id"], unique=False)
+    op.create_index(op.f("ix_orders_created_at"), "orders", ["created_at"], unique=False)
+    op.create_index(
+        op.f("ix_orders_customer_id_created_at_id"),
+        "orders",
+        ["customer_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_orders_vendor_id_ended_at_id"),
+        "orders",
+        ["vendor_id", "ended_at", "id"],
+        unique=False,
     )
     op.create_table(
         "push_tokens",
@@ -815,6 +996,14 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_push_tokens_user_id"), table_name="push_tokens")
     op.drop_index(op.f("ix_push_tokens_auth_session_id"), table_name="push_tokens")
     op.drop_table("push_tokens")
+    op.drop_index(op.f("ix_orders_vendor_id_ended_at_id"), table_name="orders")
+    op.drop_index(op.f("ix_orders_customer_id_created_at_id"), table_name="orders")
+    op.drop_index(op.f("ix_orders_created_at"), table_name="orders")
+    op.drop_index(op.f("ix_orders_courier_id"), table_name="orders")
+    op.drop_index(
+        "ix_orders_active", table_name="orders", postgresql_where=sa.text("ended_at IS NULL")
+    )
+    op.drop_table("orders")
     op.drop_index(op.f("ix_messages_sender_id_sent_at"), table_name="messages")
     op.drop_index(
         op.f("ix_messages_photo_id"),
@@ -822,6 +1011,13 @@ def downgrade() -> None:
         postgresql_where=sa.text("photo_id IS NOT NULL"),
     )
     op.drop_table("messages")
+    op.drop_index(
+        op.f("ix_menu_items_search_key"),
+        table_name="menu_items",
+        postgresql_using="gin",
+        postgresql_ops={"search_key": "gin_trgm_ops"},
+    )
+    op.drop_table("menu_items")
     op.drop_table("driver_locations")
     op.drop_table("threads")
     op.drop_index(
@@ -842,6 +1038,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_rides_customer_id_created_at_id"), table_name="rides")
     op.drop_index(op.f("ix_rides_created_at_id"), table_name="rides")
     op.drop_table("rides")
+    op.drop_index(op.f("ix_restaurants_status_applied_at_id"), table_name="restaurants")
+    op.drop_table("restaurants")
     op.drop_index(
         "ix_photos_unattached", table_name="photos", postgresql_where=sa.text("reference_count = 0")
     )
