@@ -1,5 +1,7 @@
 """Recognition of two records of one place."""
 
+from functools import cache
+
 from rawan.geo.distance import calculate_distance_km
 from rawan.geo.files.places import PlaceRecord
 from rawan.geo.geocoding.categories import is_settlement
@@ -7,7 +9,8 @@ from rawan.geo.geocoding.matching import build_name_key, remove_spaces
 
 POINT_DUPLICATE_RADIUS_KM = 0.5
 # Sources disagree more about the position of a settlement or a street.
-AREA_DUPLICATE_RADIUS_KM = 2
+AREA_DUPLICATE_RADIUS_KM = 3
+CITY_DUPLICATE_RADIUS_KM = 15
 
 
 def build_identity_keys(place: PlaceRecord) -> set[str]:
@@ -15,12 +18,13 @@ def build_identity_keys(place: PlaceRecord) -> set[str]:
 
 
 def is_duplicate(place: PlaceRecord, other: PlaceRecord) -> bool:
-    are_areas = _is_area(place) and _is_area(other)
-    radius_km = AREA_DUPLICATE_RADIUS_KM if are_areas else POINT_DUPLICATE_RADIUS_KM
-    if calculate_distance_km(place, other) > radius_km:
+    if calculate_distance_km(place, other) > _get_radius_km(place.kind, other.kind):
         return False
     return not build_identity_keys(place).isdisjoint(build_identity_keys(other))
 
 
-def _is_area(place: PlaceRecord) -> bool:
-    return place.kind == "street" or is_settlement(place.kind)
+@cache
+def _get_radius_km(*kinds: str) -> float:
+    if not all(kind == "street" or is_settlement(kind) for kind in kinds):
+        return POINT_DUPLICATE_RADIUS_KM
+    return CITY_DUPLICATE_RADIUS_KM if "city" in kinds else AREA_DUPLICATE_RADIUS_KM

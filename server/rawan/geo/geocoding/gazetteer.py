@@ -30,7 +30,8 @@ class Gazetteer:
         self._localities = settlement_indexes if len(settlement_indexes) else np.arange(len(places))
         self._locality_tree = KDTree(points[self._localities])
         _, nearest_indexes = self._locality_tree.query(points)
-        self._ranker = PlaceRanker(places, points, self._localities[np.asarray(nearest_indexes)])
+        self._place_localities = self._localities[np.asarray(nearest_indexes)]
+        self._ranker = PlaceRanker(places, points, self._place_localities)
 
         # A district takes its translations from the most important settlement of the same name.
         districts = {place.district for place in places if place.district}
@@ -45,18 +46,19 @@ class Gazetteer:
     ) -> list[PlaceMatch]:
         """Without an `origin`, proximity is measured from the region's center."""
         origin_point = np.zeros(2) if origin is None else self._projection.project_position(origin)
-        results: list[PlaceRecord] = []
+        results: dict[int, PlaceRecord] = {}
         for index in self._ranker.rank_places(query, origin_point):
             if len(results) == limit:
                 break
-            if not any(is_duplicate(self.places[index], result) for result in results):
-                results.append(self.places[index])
-        return [self._build_match(place, locale, origin) for place in results]
+            place = self.places[index]
+            if not any(is_duplicate(place, result) for result in results.values()):
+                results[index] = place
+        return [self._build_match(index, locale, origin) for index in results]
 
     def reverse_geocode(self, position: Position, locale: Locale) -> PlaceMatch:
         """Name `position` after the nearest place, and keep its coordinates."""
         distance_km, index = self._place_tree.query(self._projection.project_position(position))
-        match = self._build_match(self.places[int(index)], locale, origin=None)
+        match = self._build_match(int(index), locale, origin=None)
         if distance_km > AT_PLACE_RADIUS_KM:
             label = translate_message(locale, "place.near", {"name": match.label})
             match.label = label[:MAX_LABEL_LENGTH]
@@ -68,9 +70,8 @@ class Gazetteer:
         _, index = self._locality_tree.query(self._projection.project_position(position))
         return self.places[int(self._localities[index])].get_name(locale)
 
-    def _build_match(
-        self, place: PlaceRecord, locale: Locale, origin: Position | None
-    ) -> PlaceMatch:
+    def _build_match(self, index: int, locale: Locale, origin: Position | None) -> PlaceMatch:
+        place = self.places[index]
         seat = self._district_seats.get(place.district)
         distance_km = None
         if origin is not None:
@@ -79,7 +80,7 @@ class Gazetteer:
             lat=place.lat,
             lng=place.lng,
             label=place.get_name(locale)[:MAX_LABEL_LENGTH],
-            locality=self.find_locality_name(place, locale),
+            locality=self.places[self._place_localities[index]].get_name(locale),
             district=place.district if seat is None else seat.get_name(locale),
             kind=get_category(place.kind).kind,
             distance_km=distance_km,

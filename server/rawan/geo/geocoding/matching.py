@@ -1,6 +1,7 @@
 """Similarity between a query and a place name."""
 
 import re
+from collections import Counter
 
 from rapidfuzz.distance import OSA
 
@@ -9,10 +10,17 @@ from rawan.core.text import build_search_key
 # Romanized names double letters freely (Saddar, Sadar). `i` is exempt for Roman numerals.
 DOUBLED_LETTERS = re.compile(r"([a-hj-z])\1+")
 
-# Allows one typo from four letters, and two from seven.
-MIN_SIMILARITY = 0.7
-NAME_PREFIX_WEIGHT = 0.88
-WORD_PREFIX_WEIGHT = 0.85
+MAX_TYPOS_PER_LETTER = 0.34
+MAX_TYPO_COUNT = 3
+TYPO_PENALTY = 0.14
+# A letter that is missing or misplaced is a likelier typo than one that the name does not have.
+FOREIGN_LETTER_PENALTY = 0.08
+
+NAME_PREFIX_SCORE = 0.88
+WORD_PREFIX_SCORE = 0.85
+# Many names start with almost any short string, so a prefix tolerates typos less than a name.
+MAX_PREFIX_TYPOS_PER_LETTER = 0.22
+PREFIX_TYPO_FACTOR = 0.65
 
 
 def build_name_key(text: str) -> str:
@@ -23,34 +31,47 @@ def remove_spaces(key: str) -> str:
     return key.replace(" ", "")
 
 
-def score_name(query_key: str, name_key: str, locality_key: str) -> float:
-    """Return a score from 0 (no match) to 1 (equal apart from spaces).
+class NameScorer:
+    def __init__(self, query_key: str) -> None:
+        self._words = query_key.split()
+        self._letters = remove_spaces(query_key)
+        self._letter_counts = Counter(self._letters)
 
-    The query may be the whole name, a prefix of the name from any word on, or words of the name
-    and its locality in any order.
-    """
-    query = remove_spaces(query_key)
-    name_words = name_key.split()
-    score = _measure_similarity(query, "".join(name_words))
-    for index in range(len(name_words)):
-        weight = WORD_PREFIX_WEIGHT if index else NAME_PREFIX_WEIGHT
-        prefix = "".join(name_words[index:])[: len(query)]
-        score = max(score, weight * _measure_similarity(query, prefix))
-    if " " in query_key and score < WORD_PREFIX_WEIGHT:
-        word_score = _score_words(query_key.split(), name_words + locality_key.split())
-        score = max(score, WORD_PREFIX_WEIGHT * word_score)
-    return score
+    def score_name(self, name_key: str, locality_key: str) -> float:
+        """Return a score from 0 (no match) to 1 (equal apart from spaces).
+
+        The query may be the whole name, a prefix of the name from any word on, or words of the
+        name and its locality in any order.
+        """
+        words = name_key.split()
+        letters = "".join(words)
+        score = self._score_whole_name(letters)
+        prefix_score = NAME_PREFIX_SCORE
+        for word in words:
+            score = max(score, prefix_score * _score_prefix(self._letters, letters))
+            letters, prefix_score = letters.removeprefix(word), WORD_PREFIX_SCORE
+        if len(self._words) > 1 and score < WORD_PREFIX_SCORE:
+            score = max(score, WORD_PREFIX_SCORE * self._score_words(words + locality_key.split()))
+        return score
+
+    def _score_whole_name(self, letters: str) -> float:
+        typo_count = OSA.distance(self._letters, letters)
+        if typo_count > min(MAX_TYPO_COUNT, MAX_TYPOS_PER_LETTER * len(letters)):
+            return 0
+        foreign_letter_count = (self._letter_counts - Counter(letters)).total()
+        return 1 - TYPO_PENALTY * typo_count - FOREIGN_LETTER_PENALTY * foreign_letter_count
+
+    def _score_words(self, words: list[str]) -> float:
+        score = 1.0
+        for query_word in self._words:
+            score *= max(_score_prefix(query_word, word) for word in words)
+            if not score:
+                break
+        return score
 
 
-def _measure_similarity(query: str, text: str) -> float:
-    return OSA.normalized_similarity(query, text, score_cutoff=MIN_SIMILARITY)
-
-
-def _score_words(query_words: list[str], words: list[str]) -> float:
-    """Return the product of each query word's best similarity to the start of one of `words`."""
-    score = 1.0
-    for query_word in query_words:
-        score *= max(_measure_similarity(query_word, word[: len(query_word)]) for word in words)
-        if not score:
-            break
-    return score
+def _score_prefix(prefix: str, text: str) -> float:
+    typo_count = OSA.distance(prefix, text[: len(prefix)])
+    if typo_count > MAX_PREFIX_TYPOS_PER_LETTER * len(prefix):
+        return 0
+    return PREFIX_TYPO_FACTOR**typo_count

@@ -1,12 +1,13 @@
 """Ranking of places by name match, importance and distance."""
 
+from collections import defaultdict
 from collections.abc import Sequence
 
 import numpy as np
 
 from rawan.geo.files.places import PlaceRecord
 from rawan.geo.geocoding.categories import get_category
-from rawan.geo.geocoding.matching import build_name_key, score_name
+from rawan.geo.geocoding.matching import NameScorer, build_name_key
 from rawan.geo.geocoding.name_index import NameIndex
 from rawan.geo.projection import FloatArray, IndexArray
 
@@ -14,7 +15,10 @@ from rawan.geo.projection import FloatArray, IndexArray
 IMPORTANCE_WEIGHT = 0.15
 PROXIMITY_WEIGHT = 0.2
 HALF_PROXIMITY_DISTANCE_KM = 20
-MAX_SCORED_NAMES = 80
+# Each further place of one name ranks lower, so that a common name does not fill the list.
+REPEATED_NAME_PENALTY = 0.05
+ALTERNATE_NAME_PENALTY = 0.05
+MAX_SCORED_NAMES = 40
 
 
 class PlaceRanker:
@@ -24,14 +28,18 @@ class PlaceRanker:
         self, places: Sequence[PlaceRecord], points: FloatArray, localities: IndexArray
     ) -> None:
         self._points = points
-        self._localities = localities
         self._importances = np.array([get_category(place.kind).importance for place in places])
-        self._keys_by_place = [
-            tuple(filter(None, dict.fromkeys(map(build_name_key, place.all_names))))
-            for place in places
-        ]
-        self._name_keys = [key for keys in self._keys_by_place for key in keys]
-        name_counts = [len(keys) for keys in self._keys_by_place]
+        locality_keys = {
+            locality: build_name_key(" ".join(places[locality].primary_names))
+            for locality in set(localities.tolist())
+        }
+        self._locality_keys = [locality_keys[locality] for locality in localities.tolist()]
+
+        self._name_keys = [build_name_key(name) for place in places for name in place.all_names]
+        self._is_alternate_name = np.array(
+            [name not in place.primary_names for place in places for name in place.all_names]
+        )
+        name_counts = [len(place.all_names) for place in places]
         self._name_places = np.repeat(np.arange(len(places)), name_counts)
         self._name_index = NameIndex(self._name_keys)
 
@@ -41,15 +49,22 @@ class PlaceRanker:
         names, approximate_scores = self._name_index.find_candidates(query_key)
         places = self._name_places[names]
         boosts = self._calculate_boosts(places, origin)
+        boosts -= ALTERNATE_NAME_PENALTY * self._is_alternate_name[names]
         best = _select_highest(approximate_scores + boosts, MAX_SCORED_NAMES)
+        best = best[np.argsort(-boosts[best])]
 
+        scorer = NameScorer(query_key)
         scores: dict[int, float] = {}
+        places_by_name: defaultdict[str, set[int]] = defaultdict(set)
         for name, place, boost in zip(
             names[best].tolist(), places[best].tolist(), boosts[best].tolist(), strict=True
         ):
-            locality_key = " ".join(self._keys_by_place[self._localities[place]])
-            if name_score := score_name(query_key, self._name_keys[name], locality_key):
-                scores[place] = max(scores.get(place, 0), name_score + boost)
+            name_key = self._name_keys[name]
+            if name_score := scorer.score_name(name_key, self._locality_keys[place]):
+                places_by_name[name_key].add(place)
+                repeat_count = len(places_by_name[name_key]) - 1
+                score = name_score + boost - REPEATED_NAME_PENALTY * repeat_count
+                scores[place] = max(scores.get(place, score), score)
         return sorted(scores, key=lambda place: (-scores[place], place))
 
     def _calculate_boosts(self, places: IndexArray, origin: FloatArray) -> FloatArray:

@@ -13,8 +13,8 @@ from rawan.geo.routing.snapping import RoadIndex, Snaps
 from rawan.geo.routing.speeds import MINUTES_PER_HOUR
 
 # Most city routes are faster than this estimate from the straight-line distance.
-ESTIMATED_MIN_PER_KM = 3.0
-ESTIMATED_BASE_MIN = 4
+ESTIMATED_MIN_PER_KM = 2.8
+ESTIMATED_BASE_MIN = 7
 
 # A direction is an `[entry, exit]` pair of road ends, where 0 is the road's start and 1 its end.
 FORWARD, BACKWARD = (0, 1), (1, 0)
@@ -36,8 +36,7 @@ class Pathfinder:
         self.road_index = RoadIndex(table, roads)
         self.durations_min = np.full(len(speeds_kmh), np.inf)
         self.durations_min[roads] = MINUTES_PER_HOUR * table.lengths_km[roads] / speeds_kmh[roads]
-        indexes, self._arc_directions = self._list_directions(roads)
-        self._arc_roads = roads[indexes]
+        self._arc_roads, self._arc_directions = self._list_through_arcs(roads)
         self._graph = JunctionGraph(
             table.junctions[self._arc_roads[:, np.newaxis], self._arc_directions],
             self.durations_min[self._arc_roads],
@@ -53,6 +52,13 @@ class Pathfinder:
         two_way_indexes = np.flatnonzero(~self._table.is_oneway[roads])
         indexes = np.concatenate([np.arange(len(roads)), two_way_indexes])
         return indexes, np.repeat([FORWARD, BACKWARD], [len(roads), len(two_way_indexes)], axis=0)
+
+    def _list_through_arcs(self, roads: IndexArray) -> tuple[IndexArray, IndexArray]:
+        """Return each arc's road and direction, omitting arcs into dead ends: no path uses one."""
+        indexes, directions = self._list_directions(roads)
+        heads = self._table.junctions[roads[indexes], directions[:, EXIT]]
+        is_through_arc = np.bincount(self._table.junctions.ravel())[heads] > 1
+        return roads[indexes][is_through_arc], directions[is_through_arc]
 
     def _build_terminals(self, snaps: Snaps, direction_column: int) -> SnapTerminals:
         indexes, directions = self._list_directions(snaps.roads)

@@ -11,7 +11,7 @@ from rawan.geo.projection import FloatArray, IndexArray, Projection
 from rawan.geo.routing.road_table import RoadTable
 
 # The simplification tolerance grows with the distance, which bounds a long route's payload.
-MIN_TOLERANCE_KM = 0.004
+MIN_TOLERANCE_KM = 0.006
 TOLERANCE_PER_KM = 0.00015
 COORDINATE_DECIMALS = 6
 
