@@ -1,7 +1,8 @@
 """The `places.csv` file, which operators edit in a spreadsheet."""
 
 import csv
-from collections.abc import Iterable
+from collections.abc import Generator, Iterable
+from contextlib import closing
 from dataclasses import asdict, dataclass, fields
 from pathlib import Path
 
@@ -55,12 +56,12 @@ COLUMNS = [field.name for field in fields(PlaceRecord)]
 
 
 def read_places(path: Path) -> list[PlaceRecord]:
-    rows = _read_rows(path)
-    if len(rows) < 2:
-        raise RegionFileError(f"{path}: expected a header row and at least one place")
-    header_location, header_cells = rows[0]
-    header = _parse_header(header_cells, header_location)
-    return [_parse_row(header, cells, location) for location, cells in rows[1:]]
+    with closing(_read_rows(path)) as rows:
+        header = _parse_header(*next(rows, ([], str(path))))
+        places = [_parse_row(header, cells, location) for cells, location in rows]
+    if not places:
+        raise RegionFileError(f"{path}: the file has no places")
+    return places
 
 
 def write_places(path: Path, places: Iterable[PlaceRecord]) -> None:
@@ -74,20 +75,22 @@ def write_places(path: Path, places: Iterable[PlaceRecord]) -> None:
         )
 
 
-def _read_rows(path: Path) -> list[tuple[str, list[str]]]:
-    """Return the location and cells of each non-blank row, numbered as in a spreadsheet."""
-    rows: list[list[str]] = []
+def _read_rows(path: Path) -> Generator[tuple[list[str], str], None, None]:
+    """Yield the cells and location of each non-blank row, numbered as in a spreadsheet."""
+    row_number = 0
     try:
         with path.open(encoding="utf-8-sig", newline="") as file:
-            for cells in csv.reader(file, skipinitialspace=True, strict=True):
-                rows.append([" ".join(clean_text(cell).split()) for cell in cells])
+            reader = csv.reader(file, skipinitialspace=True, strict=True)
+            for row_number, row in enumerate(reader, start=1):
+                cells = [" ".join(clean_text(cell).split()) for cell in row]
+                if any(cells):
+                    yield cells, f"{path}, row {row_number}"
     except UnicodeDecodeError:
         raise RegionFileError(f"{path}: the encoding is not UTF-8; {SAVE_INSTRUCTION}") from None
     except csv.Error as error:
-        raise RegionFileError(f"{path}, row {len(rows) + 1}: invalid quoting: {error}") from None
+        raise RegionFileError(f"{path}, row {row_number + 1}: invalid quoting: {error}") from None
     except OSError as error:
         raise RegionFileError(f"{path}: {error.strerror}") from None
-    return [(f"{path}, row {number}", cells) for number, cells in enumerate(rows, 1) if any(cells)]
 
 
 def _normalize_identifier(text: str) -> str:
@@ -96,10 +99,15 @@ def _normalize_identifier(text: str) -> str:
 
 def _parse_header(cells: list[str], location: str) -> list[str]:
     header = [_normalize_identifier(cell) for cell in cells]
+    if len(header) == 1:
+        raise RegionFileError(
+            f"{location}: expected column names separated by commas, got {cells[0]!r}; "
+            f"{SAVE_INSTRUCTION}"
+        )
     if missing_columns := [column for column in COLUMNS if column not in header]:
         raise RegionFileError(
             f"{location}: the header lacks {', '.join(missing_columns)}; "
-            f"put the column names in the first row and {SAVE_INSTRUCTION}"
+            "the first row must name the columns"
         )
     if duplicate_columns := [column for column in COLUMNS if header.count(column) > 1]:
         raise RegionFileError(f"{location}: the header repeats {', '.join(duplicate_columns)}")

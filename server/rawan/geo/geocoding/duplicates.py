@@ -5,7 +5,7 @@ from functools import cache
 from rawan.geo.distance import calculate_distance_km
 from rawan.geo.files.places import PlaceRecord
 from rawan.geo.geocoding.categories import is_settlement
-from rawan.geo.geocoding.matching import build_name_key, remove_spaces
+from rawan.geo.geocoding.matching import build_name_key
 
 POINT_DUPLICATE_RADIUS_KM = 0.5
 # Sources disagree more about the position of a settlement or a street.
@@ -14,7 +14,7 @@ CITY_DUPLICATE_RADIUS_KM = 15
 
 
 def build_identity_keys(place: PlaceRecord) -> set[str]:
-    return {remove_spaces(build_name_key(name)) for name in place.primary_names}
+    return {build_name_key(name).loose_letters for name in place.primary_names}
 
 
 def is_duplicate(place: PlaceRecord, other: PlaceRecord) -> bool:

@@ -2,6 +2,7 @@
 
 import re
 from collections import Counter
+from typing import NamedTuple
 
 from rapidfuzz.distance import OSA
 
@@ -12,46 +13,58 @@ DOUBLED_LETTERS = re.compile(r"([a-hj-z])\1+")
 
 MAX_TYPOS_PER_LETTER = 0.34
 MAX_TYPO_COUNT = 3
-TYPO_PENALTY = 0.14
+TYPO_PENALTY = 0.1
 # A letter that is missing or misplaced is a likelier typo than one that the name does not have.
-FOREIGN_LETTER_PENALTY = 0.08
+FOREIGN_LETTER_PENALTY = 0.09
 
-NAME_PREFIX_SCORE = 0.88
+NAME_PREFIX_SCORE = 0.87
 WORD_PREFIX_SCORE = 0.85
 # Many names start with almost any short string, so a prefix tolerates typos less than a name.
 MAX_PREFIX_TYPOS_PER_LETTER = 0.22
 PREFIX_TYPO_FACTOR = 0.65
 
 
-def build_name_key(text: str) -> str:
-    return DOUBLED_LETTERS.sub(r"\1", build_search_key(text))
+class NameKey(NamedTuple):
+    # The search key without spaces. Typos are counted in this spelling.
+    letters: str
+    # The search key with each doubled letter written once.
+    loose_text: str
+
+    @property
+    def loose_letters(self) -> str:
+        return self.loose_text.replace(" ", "")
 
 
-def remove_spaces(key: str) -> str:
-    return key.replace(" ", "")
+def build_name_key(text: str) -> NameKey:
+    search_key = build_search_key(text)
+    return NameKey(search_key.replace(" ", ""), DOUBLED_LETTERS.sub(r"\1", search_key))
 
 
 class NameScorer:
-    def __init__(self, query_key: str) -> None:
-        self._words = query_key.split()
-        self._letters = remove_spaces(query_key)
-        self._letter_counts = Counter(self._letters)
+    def __init__(self, query: NameKey) -> None:
+        self._letters = query.letters
+        self._letter_counts = Counter(query.letters)
+        self._loose_letters = query.loose_letters
+        # A word keeps the space after it, so only the last word matches as an unfinished one.
+        self._words = re.findall(r"\S+ ?", query.loose_text)
 
-    def score_name(self, name_key: str, locality_key: str) -> float:
-        """Return a score from 0 (no match) to 1 (equal apart from spaces).
+    def score_name(self, name: NameKey, locality: NameKey) -> float:
+        """Return a score from 0 (no match) to 1 (equal apart from spaces and doubled letters).
 
         The query may be the whole name, a prefix of the name from any word on, or words of the
         name and its locality in any order.
         """
-        words = name_key.split()
-        letters = "".join(words)
-        score = self._score_whole_name(letters)
+        words, letters = name.loose_text.split(), name.loose_letters
+        if letters == self._loose_letters:
+            return 1
+        score = self._score_whole_name(name.letters)
         prefix_score = NAME_PREFIX_SCORE
         for word in words:
-            score = max(score, prefix_score * _score_prefix(self._letters, letters))
+            score = max(score, prefix_score * _score_prefix(self._loose_letters, letters))
             letters, prefix_score = letters.removeprefix(word), WORD_PREFIX_SCORE
         if len(self._words) > 1 and score < WORD_PREFIX_SCORE:
-            score = max(score, WORD_PREFIX_SCORE * self._score_words(words + locality_key.split()))
+            words += locality.loose_text.split()
+            score = max(score, WORD_PREFIX_SCORE * self._score_words(words))
         return score
 
     def _score_whole_name(self, letters: str) -> float:
@@ -64,7 +77,7 @@ class NameScorer:
     def _score_words(self, words: list[str]) -> float:
         score = 1.0
         for query_word in self._words:
-            score *= max(_score_prefix(query_word, word) for word in words)
+            score *= max(_score_prefix(query_word, f"{word} ") for word in words)
             if not score:
                 break
         return score

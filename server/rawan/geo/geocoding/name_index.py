@@ -8,7 +8,7 @@ import numpy as np
 from rapidfuzz import process
 from rapidfuzz.distance import OSA
 
-from rawan.geo.geocoding.matching import remove_spaces
+from rawan.geo.geocoding.matching import NameKey
 from rawan.geo.projection import FloatArray, IndexArray
 
 # A candidate shares at least this fraction of the n-grams that the best candidate shares.
@@ -28,20 +28,20 @@ def build_initial_ngrams(word: str) -> set[str]:
 
 
 class NameIndex:
-    def __init__(self, name_keys: Sequence[str]) -> None:
-        self._letters = np.array([remove_spaces(key) for key in name_keys], dtype=object)
+    def __init__(self, name_keys: Sequence[NameKey]) -> None:
+        self._letters = np.array([key.letters for key in name_keys], dtype=object)
         self._lengths = np.array([len(letters) for letters in self._letters], dtype=np.int32)
         postings: defaultdict[str, array[int]] = defaultdict(lambda: array("i"))
         for name_index, key in enumerate(name_keys):
-            initial_ngrams = map(build_initial_ngrams, key.split())
-            for ngram in build_ngrams(self._letters[name_index]).union(*initial_ngrams):
+            initial_ngrams = map(build_initial_ngrams, key.loose_text.split())
+            for ngram in build_ngrams(key.loose_letters).union(*initial_ngrams):
                 postings[ngram].append(name_index)
         self._postings = {ngram: np.array(indexes) for ngram, indexes in postings.items()}
 
-    def find_candidates(self, query_key: str) -> tuple[IndexArray, FloatArray]:
+    def find_candidates(self, query_key: NameKey) -> tuple[IndexArray, FloatArray]:
         """Return the indexes of similar names, and an approximate score for each."""
-        letters = remove_spaces(query_key)
-        ngrams = build_ngrams(letters)
+        letters = query_key.letters
+        ngrams = build_ngrams(query_key.loose_letters)
         postings = [self._postings[ngram] for ngram in ngrams if ngram in self._postings]
         if not postings:
             return np.empty(0, np.intp), np.empty(0)

@@ -16,7 +16,7 @@ IMPORTANCE_WEIGHT = 0.15
 PROXIMITY_WEIGHT = 0.2
 HALF_PROXIMITY_DISTANCE_KM = 20
 # Each further place of one name ranks lower, so that a common name does not fill the list.
-REPEATED_NAME_PENALTY = 0.05
+REPEATED_NAME_PENALTY = 0.08
 ALTERNATE_NAME_PENALTY = 0.05
 MAX_SCORED_NAMES = 40
 
@@ -61,8 +61,9 @@ class PlaceRanker:
         ):
             name_key = self._name_keys[name]
             if name_score := scorer.score_name(name_key, self._locality_keys[place]):
-                places_by_name[name_key].add(place)
-                repeat_count = len(places_by_name[name_key]) - 1
+                same_name_places = places_by_name[name_key.loose_letters]
+                same_name_places.add(place)
+                repeat_count = len(same_name_places) - 1
                 score = name_score + boost - REPEATED_NAME_PENALTY * repeat_count
                 scores[place] = max(scores.get(place, score), score)
         return sorted(scores, key=lambda place: (-scores[place], place))

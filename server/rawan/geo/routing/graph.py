@@ -1,12 +1,17 @@
 """Shortest paths between junctions."""
 
+import threading
 from dataclasses import dataclass
 
 import numpy as np
+from numpy.typing import NDArray
 from scipy.sparse import csr_array
 from scipy.sparse.csgraph import dijkstra
 
 from rawan.geo.projection import FloatArray, IndexArray
+
+# Successive searches stop at these multiples of the estimated cost.
+LIMIT_FACTORS = (1, 1.5, np.inf)
 
 
 @dataclass(frozen=True)
@@ -41,9 +46,13 @@ class JunctionGraph:
         # A sparse matrix would sum the costs of parallel arcs.
         self._arcs = select_cheapest(keys, costs)
         self._keys = keys[self._arcs]
-        self._costs = costs[self._arcs]
-        self._heads = heads[self._arcs].astype(np.int32)
-        row_offsets = np.searchsorted(tails[self._arcs], np.arange(junction_count + 1))
+
+        # `dijkstra` takes no start costs, so the matrix has one more row: a virtual junction with
+        # an arc to each source. Each search rewrites that row in place, under the lock.
+        self._lock = threading.Lock()
+        self._costs = np.pad(costs[self._arcs], (0, junction_count))
+        self._heads = np.pad(heads[self._arcs], (0, junction_count)).astype(np.int32)
+        row_offsets = np.searchsorted(tails[self._arcs], np.arange(junction_count + 2))
         self._row_offsets = row_offsets.astype(np.int32)
 
     def find_path(
@@ -53,11 +62,9 @@ class JunctionGraph:
 
         `estimated_cost` bounds the first search. It affects the running time, not the result.
         """
-        matrix = self._build_matrix(sources)
-        for limit in sources.costs.min() + estimated_cost * np.array([1, 2, np.inf]):
-            (costs,), (predecessors,) = dijkstra(
-                matrix, indices=[self._junction_count], limit=limit, return_predecessors=True
-            )
+        for factor in LIMIT_FACTORS:
+            limit = sources.costs.min() + factor * estimated_cost
+            costs, predecessors = self._search_from_sources(sources, limit)
             total_costs = costs[targets.junctions] + targets.costs
             # A target that the search did not reach costs more than this bound.
             if total_costs.min() < limit + targets.costs.min():
@@ -79,11 +86,21 @@ class JunctionGraph:
             arcs=self._arcs[np.searchsorted(self._keys, keys)],
         )
 
-    def _build_matrix(self, sources: Terminals) -> "csr_array[np.float64]":
-        """Append a virtual junction with an arc to each source: `dijkstra` takes no start costs."""
+    def _search_from_sources(
+        self, sources: Terminals, limit: float
+    ) -> tuple[FloatArray, NDArray[np.int32]]:
+        """Return the cost and the predecessor of each junction that costs at most `limit`."""
         cheapest = select_cheapest(sources.junctions, sources.costs)
-        costs = np.concatenate([self._costs, sources.costs[cheapest]])
-        heads = np.concatenate([self._heads, sources.junctions[cheapest]], dtype=np.int32)
-        row_offsets = np.concatenate([self._row_offsets, [len(costs)]], dtype=np.int32)
+        start, end = len(self._arcs), len(self._arcs) + len(cheapest)
         size = self._junction_count + 1
-        return csr_array((costs, heads, row_offsets), shape=(size, size))
+        with self._lock:
+            self._costs[start:end] = sources.costs[cheapest]
+            self._heads[start:end] = sources.junctions[cheapest]
+            self._row_offsets[-1] = end
+            matrix = csr_array(
+                (self._costs[:end], self._heads[:end], self._row_offsets), shape=(size, size)
+            )
+            (costs,), (predecessors,) = dijkstra(
+                matrix, indices=[self._junction_count], limit=limit, return_predecessors=True
+            )
+        return costs, predecessors
