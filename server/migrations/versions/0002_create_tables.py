@@ -704,14 +704,6 @@ def upgrade() -> None:
             "restaurant_id", "client_id", name=op.f("uq_menu_items_restaurant_id_client_id")
         ),
     )
-    op.create_index(
-        op.f("ix_menu_items_search_key"),
-        "menu_items",
-        ["search_key"],
-        unique=False,
-        postgresql_using="gin",
-        postgresql_ops={"search_key": "gin_trgm_ops"},
-    )
     op.create_table(
         "messages",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1011,12 +1003,6 @@ def downgrade() -> None:
         postgresql_where=sa.text("photo_id IS NOT NULL"),
     )
     op.drop_table("messages")
-    op.drop_index(
-        op.f("ix_menu_items_search_key"),
-        table_name="menu_items",
-        postgresql_using="gin",
-        postgresql_ops={"search_key": "gin_trgm_ops"},
-    )
     op.drop_table("menu_items")
     op.drop_table("driver_locations")
     op.drop_table("threads")

@@ -8,7 +8,6 @@ from sqlmodel import col, select
 
 from rawan.accounts.models import User
 from rawan.core.errors import NotFoundError
-from rawan.core.text import build_search_key
 from rawan.photos.models import PhotoPurpose
 from rawan.photos.service import replace_attached_photos
 from rawan.photos.urls import build_photo_url
@@ -20,6 +19,7 @@ from rawan.restaurants.schemas import (
     MenuItemPublic,
     MenuItemUpdate,
 )
+from rawan.restaurants.search import build_name_key
 from rawan.restaurants.service import get_own_restaurant
 from rawan.runtime.transaction import Transaction
 
@@ -144,5 +144,5 @@ def _build_item_columns(values: MenuItemUpdate, items: Sequence[MenuItem]) -> di
         **dict(values),
         "category": (sibling or values).category,
         "category_index": next_category_index if sibling is None else sibling.category_index,
-        "search_key": build_search_key(values.name),
+        "search_key": build_name_key(values.name),
     }

@@ -2,7 +2,7 @@
 
 from sqlalchemy import ColumnElement
 from sqlalchemy.orm import Mapped
-from sqlmodel import and_, false, or_
+from sqlmodel import and_, false
 
 from rawan.core.text import build_search_key
 
@@ -53,19 +53,14 @@ def _build_synonym_index() -> dict[str, list[str]]:
 SYNONYMS_BY_WORD = _build_synonym_index()
 
 
-def build_match_condition(key_column: Mapped[str], query: str) -> ColumnElement[bool]:
-    """Require every word of `query`, or a synonym of it, in `key_column`."""
-    conditions = [
-        _build_word_condition(key_column, word) for word in build_search_key(query).split()
-    ]
+def build_name_key(name: str) -> str:
+    """Return the search key of `name` with the synonyms of its words, each after a space."""
+    words = build_search_key(name).split()
+    return "".join(f" {term}" for word in words for term in SYNONYMS_BY_WORD.get(word, [word]))
+
+
+def build_match_condition(name_key_column: Mapped[str], query: str) -> ColumnElement[bool]:
+    """Require each word of `query` to be the prefix of a word in `name_key_column`."""
+    # A search key is alphanumeric, so it has no LIKE metacharacter.
+    conditions = [name_key_column.like(f"% {word}%") for word in build_search_key(query).split()]
     return and_(*conditions) if conditions else false()
-
-
-def _build_word_condition(key_column: Mapped[str], word: str) -> ColumnElement[bool]:
-    # A search key is alphanumeric, so it has no LIKE or regular expression metacharacter.
-    condition = key_column.like(f"%{word}%")
-    if word not in SYNONYMS_BY_WORD:
-        return condition
-    # A synonym must be a whole word: "chai" would otherwise find "steak" through "tea".
-    synonyms = "|".join(SYNONYMS_BY_WORD[word])
-    return or_(condition, key_column.regexp_match(f"(^| )({synonyms})( |$)"))

@@ -8,7 +8,6 @@ from sqlmodel import select
 from rawan.accounts.models import User
 from rawan.accounts.service import check_no_deletion_pending, lock_user
 from rawan.core.errors import NotFoundError
-from rawan.core.text import build_search_key
 from rawan.core.translations import Locale
 from rawan.photos.models import PhotoPurpose
 from rawan.photos.schemas import PhotoSize
@@ -17,6 +16,7 @@ from rawan.photos.urls import build_photo_url
 from rawan.restaurants.errors import RestaurantExistsError, RestaurantNotApprovedError
 from rawan.restaurants.models import Restaurant, RestaurantStatus
 from rawan.restaurants.schemas import OwnRestaurantPublic, RestaurantUpdate
+from rawan.restaurants.search import build_name_key
 from rawan.runtime.transaction import Transaction
 
 APPLICATION_STATUSES = frozenset({RestaurantStatus.PENDING, RestaurantStatus.REJECTED})
@@ -126,7 +126,7 @@ def _build_profile_columns(transaction: Transaction, values: RestaurantUpdate) -
     region.road_network.check_in_service_area(values.location)
     return {
         **dict(values),
-        "search_key": build_search_key(values.name),
+        "search_key": build_name_key(values.name),
         "lat": values.location.lat,
         "lng": values.location.lng,
         "locality_names": {

@@ -79,14 +79,14 @@ async def test_search_finds_a_restaurant_by_name(customer, vendor, create_vendor
     assert await list_restaurant_names(customer, q=query) == [name]
 
 
-@pytest.mark.parametrize("query", ["chapli", "chapli kebab", "چپلی کباب", "چپلي"])
+@pytest.mark.parametrize("query", ["chapli", "chapli kebab", "چپلی کباب", "چپلي کبا"])
 async def test_search_finds_a_dish_in_any_script(customer, vendor, query):
     (card,) = get_items(await request_restaurants(customer, q=query))
 
     assert card["matchedDish"] == "Chapli kabab"
 
 
-@pytest.mark.parametrize("query", ["%", "_", "pizza", "chai"])
+@pytest.mark.parametrize("query", ["%", "_", "pizza", "tea"])
 async def test_search_without_a_match_is_empty(customer, vendor, query):
     await add_menu_item(vendor, name="Steak")
 
