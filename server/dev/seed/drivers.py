@@ -33,9 +33,9 @@ APPLICANT_VEHICLE = Vehicle(VehicleType.CAR, "Suzuki Mehran", "Grey", "LEA 1234"
 PICKUP = Place(label="Saddar Bazaar", lat=33.9985, lng=71.5440)
 DROPOFFS = [
     Place(label="Qissa Khwani Bazaar", lat=34.0085, lng=71.5695),
-    Place(label="University Town", lat=33.9960, lng=71.4990),
+    Place(label="University Town", lat=33.9940, lng=71.4970),
     Place(label="Lady Reading Hospital", lat=34.0110, lng=71.5690),
-    Place(label="Hayatabad", lat=33.9860, lng=71.4570),
+    Place(label="Hayatabad", lat=33.9780, lng=71.4460),
     Place(label="Board Bazaar", lat=33.9980, lng=71.4700),
 ]
 RIDE_AGES = [timedelta(hours=hours) for hours in (1, 3, 26, 52, 75)]
