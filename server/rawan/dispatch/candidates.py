@@ -13,6 +13,7 @@ from rawan.accounts.blocks import build_blocked_condition
 from rawan.accounts.models import User
 from rawan.dispatch.models import IS_OFFER_ACTIVE, Offer
 from rawan.dispatch.schemas import JobSummary, JobType, OfferStatus
+from rawan.drivers.locations import round_position
 from rawan.drivers.models import DriverLocation, DriverProfile
 from rawan.geo.distance import EARTH_RADIUS_KM, Position
 from rawan.geo.schemas import Coordinates, VehicleType
@@ -113,7 +114,7 @@ def _build_distance(
     lat: SQLColumnExpression[float], lng: SQLColumnExpression[float], center: Position
 ) -> ColumnElement[float]:
     """Build the equirectangular distance from `center`, in degrees of latitude."""
-    north = lat - center.lat
-    east = (lng - center.lng) * math.cos(math.radians(center.lat))
-    # Unlike a sum of squares, the point operator does not raise on floating-point underflow.
-    return func.point(east, north).op("<->", return_type=Float())(func.point(0.0, 0.0))
+    center_lat, center_lng = round_position(center)
+    north = lat - center_lat
+    east = (lng - center_lng) * math.cos(math.radians(center_lat))
+    return func.sqrt(north * north + east * east, type_=Float())

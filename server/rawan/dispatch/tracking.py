@@ -15,7 +15,6 @@ from rawan.runtime.transaction import Transaction
 
 # Routing costs more than the rest of a location update, so most samples reuse the last result.
 ETA_REFRESH_INTERVAL = timedelta(seconds=30)
-COORDINATE_DECIMALS = 5
 ROOM_TYPES = {JobType.RIDE: RoomType.RIDE, JobType.DELIVERY: RoomType.ORDER}
 
 
@@ -49,8 +48,8 @@ def _build_location_public(
     return DriverLocationPublic(
         job_type=assignment.job_type,
         job_id=assignment.job_id,
-        lat=round(location.lat, COORDINATE_DECIMALS),
-        lng=round(location.lng, COORDINATE_DECIMALS),
+        lat=location.lat,
+        lng=location.lng,
         sampled_at=location.sampled_at,
         eta_min=assignment.eta_min,
     )

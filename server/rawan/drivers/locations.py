@@ -9,9 +9,11 @@ from sqlmodel import col
 
 from rawan.drivers.models import DriverLocation
 from rawan.drivers.schemas import LocationBatchCreate
+from rawan.geo.distance import Position
 from rawan.runtime.transaction import Transaction
 
 MAX_SAMPLE_AGE = timedelta(days=1)
+COORDINATE_DECIMALS = 5
 
 _INSERT_LOCATION = insert(DriverLocation)
 _UPSERT_LOCATION = _INSERT_LOCATION.on_conflict_do_update(
@@ -32,10 +34,15 @@ class LocationSample:
     sampled_at: datetime
 
 
+def round_position(position: Position) -> tuple[float, float]:
+    """Round to about 1 m. PostgreSQL raises on arithmetic with a value such as 1e-300."""
+    return round(position.lat, COORDINATE_DECIMALS), round(position.lng, COORDINATE_DECIMALS)
+
+
 def convert_to_server_time(batch: LocationBatchCreate, now: datetime) -> list[LocationSample]:
     """Return the samples oldest first. Only their ages are used, so a clock offset cancels out."""
     return [
-        LocationSample(sample.lat, sample.lng, sample.accuracy_m, sample.recorded_at, now - age)
+        LocationSample(*round_position(sample), sample.accuracy_m, sample.recorded_at, now - age)
         for sample in sorted(batch.samples, key=lambda sample: sample.recorded_at)
         if (age := max(batch.sent_at - sample.recorded_at, timedelta())) <= MAX_SAMPLE_AGE
     ]
