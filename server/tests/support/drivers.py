@@ -1,6 +1,7 @@
 import math
 
 from rawan.geo.distance import EARTH_RADIUS_KM
+from tests.support.photos import upload_photo
 from tests.support.responses import get_json
 
 SADDAR = {"label": "Saddar Bazaar", "lat": 33.9985, "lng": 71.5440}
@@ -43,3 +44,19 @@ def build_location_batch(timed_positions, sent_at, accuracy_m=5):
 async def post_locations(driver, timed_positions, sent_at, accuracy_m=5):
     batch = build_location_batch(timed_positions, sent_at, accuracy_m)
     return await driver.post("/drivers/me/locations", json=batch)
+
+
+async def put_application(user, **overrides):
+    application = {
+        "vehicleType": "bike",
+        "vehicleModel": "Honda CD 70",
+        "vehicleColor": "Red",
+        "plate": "lea 1234",
+        "cnic": "17301 1234567 1",
+        "licencePhotoId": (await upload_photo(user, "licence"))["id"],
+    }
+    return await user.put("/drivers/me/application", json=application | overrides)
+
+
+async def post_decision(admin, driver, decision, reason="Licence has expired"):
+    return await admin.post(f"/admin/drivers/{driver.id}/{decision}", json={"reason": reason})
