@@ -60,6 +60,7 @@ async def test_admin_routes_reject_every_other_role(create_user, routes):
     user = await create_user(roles=[role for role in Role if role != Role.ADMIN])
     admin_routes = {(method, path) for method, path in routes if path.startswith("/admin")}
 
+    assert admin_routes
     assert await find_routes_without_status(user, admin_routes, 403) == set()
 
 

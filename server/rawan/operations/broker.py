@@ -22,6 +22,7 @@ def create_celery_client(settings: Settings) -> Celery:
         beat_scheduler="celery.beat:Scheduler",
         task_default_queue=TaskQueue.DEFAULT.value,
         task_ignore_result=True,
+        worker_cancel_long_running_tasks_on_connection_loss=True,
         worker_enable_remote_control=False,
         worker_prefetch_multiplier=1,
     )

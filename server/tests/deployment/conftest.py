@@ -45,14 +45,11 @@ def installation(sms_server):
         for directory in SYSTEM_DIRECTORIES:
             installation.create_directory(directory)
 
-        redis_port = str(find_free_port())
-        redis_command = ["redis-server", "--bind", "127.0.0.1", "--port", redis_port, "--save", ""]
-        stack.enter_context(installation.start_process("redis", redis_command))
         installation.configure_environment(
             {
                 **sms_server.environment,
                 "DATABASE_URL": stack.enter_context(create_empty_database()),
-                "REDIS_URL": f"redis://127.0.0.1:{redis_port}/0",
+                "REDIS_URL": f"redis://127.0.0.1:{find_free_port()}/0",
                 "SUPPORT_PHONE": DevSettings().support_phone,
                 "API_PORT": str(find_free_port()),
                 "METRICS_PORT": str(find_free_port()),
@@ -65,14 +62,22 @@ def installation(sms_server):
 
 
 @pytest.fixture(scope="package")
+def empty_database_url():
+    with create_empty_database() as database_url:
+        yield database_url
+
+
+@pytest.fixture(scope="package")
 async def server(installation):
     server = RunningServer(installation)
     with server.proxy.start_nginx():
         try:
+            server.start_redis()
             await server.start_services()
             yield server
         finally:
             await asyncio.to_thread(server.stop_services)
+            server.stop_redis()
 
 
 @pytest.fixture(autouse=True)

@@ -2,6 +2,7 @@
 
 import asyncio
 from contextlib import ExitStack, asynccontextmanager
+from urllib.parse import urlsplit
 
 import aiohttp
 import httpx
@@ -9,6 +10,8 @@ import socketio
 
 from tests.deployment.proxy import Proxy
 
+# A loopback address that differs from the proxy's.
+CLIENT_ADDRESS = "127.0.0.2"
 START_TIMEOUT_SECONDS = 120
 REQUEST_TIMEOUT_SECONDS = 15
 POLL_INTERVAL_SECONDS = 0.5
@@ -19,12 +22,24 @@ class RunningServer:
         self.proxy = Proxy(installation)
         self._installation = installation
         self._services = ExitStack()
+        self._redis = ExitStack()
+
+    def start_redis(self):
+        port = urlsplit(self._installation.environment["REDIS_URL"]).port
+        command = ["redis-server", "--bind", "127.0.0.1", "--port", str(port), "--save", ""]
+        self._redis.enter_context(self._installation.start_process("redis", command))
+
+    def stop_redis(self):
+        self._redis.close()
 
     async def start_services(self):
         self._services.enter_context(self._installation.start_unit("rawan-api"))
         self._services.enter_context(self._installation.start_unit("rawan-beat"))
         self._services.enter_context(self._installation.start_unit("rawan-worker@", "default"))
         self._services.enter_context(self._installation.start_unit("rawan-worker@", "deadlines"))
+        await self.wait_until_ready()
+
+    async def wait_until_ready(self):
         async with asyncio.timeout(START_TIMEOUT_SECONDS):
             while not await self._is_ready():  # noqa: ASYNC110
                 await asyncio.sleep(POLL_INTERVAL_SECONDS)
@@ -33,8 +48,11 @@ class RunningServer:
         self._services.close()
 
     def create_client(self):
+        transport = httpx.AsyncHTTPTransport(
+            verify=self.proxy.tls_context, local_address=CLIENT_ADDRESS
+        )
         return httpx.AsyncClient(
-            base_url=self.proxy.url, verify=self.proxy.tls_context, timeout=REQUEST_TIMEOUT_SECONDS
+            base_url=self.proxy.url, transport=transport, timeout=REQUEST_TIMEOUT_SECONDS
         )
 
     @asynccontextmanager

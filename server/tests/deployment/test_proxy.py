@@ -2,6 +2,7 @@ import asyncio
 
 import pytest
 
+from tests.deployment.running_server import CLIENT_ADDRESS
 from tests.support.photos import post_photo, upload_photo
 from tests.support.responses import get_error_code, get_json
 from tests.support.waiting import wait_until
@@ -48,13 +49,13 @@ async def test_oversized_chunked_body_gets_the_api_error(anonymous):
     assert get_error_code(response) == "body_too_large"
 
 
-async def test_api_ignores_the_forwarded_address_that_a_client_sends(anonymous, installation):
+async def test_api_sees_the_client_address_despite_a_false_header(anonymous, installation):
     headers = {"X-Forwarded-For": "203.0.113.7"}
 
     get_json(await anonymous.post("/auth/code", json={"phone": "03005550199"}, headers=headers))
 
     query = "SELECT DISTINCT ip_address FROM sign_in_codes"
-    assert installation.run_script(f'psql "$DATABASE_URL" -Atc "{query}"') == "127.0.0.1"
+    assert installation.run_script(f'psql "$DATABASE_URL" -Atc "{query}"') == CLIENT_ADDRESS
 
 
 async def test_logs_omit_query_strings(customer, installation):
