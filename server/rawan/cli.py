@@ -5,8 +5,8 @@ import sys
 from typing import Annotated
 
 import typer
-from asyncpg import PostgresError
-from sqlalchemy.exc import ProgrammingError
+from asyncpg import UndefinedTableError
+from sqlalchemy.exc import DBAPIError
 
 from rawan.core.fields import parse_phone
 from rawan.core.settings import Settings, check_environment
@@ -43,10 +43,12 @@ def create_admin(
         asyncio.run(_save_admin(Settings(), normalized_phone))
     except RegionFileError as error:
         sys.exit(str(error))
-    except (OSError, PostgresError) as error:
+    except OSError as error:
         sys.exit(f"Cannot connect to DATABASE_URL: {error}")
-    except ProgrammingError:
-        sys.exit("The database schema is not current. Run `alembic upgrade head`.")
+    except DBAPIError as error:
+        if isinstance(error.driver_exception, UndefinedTableError):
+            sys.exit("The database schema is not current. Run `alembic upgrade head`.")
+        sys.exit(f"Cannot use DATABASE_URL: {error.driver_exception}")
     typer.echo(f"{normalized_phone} is an admin.")
 
 

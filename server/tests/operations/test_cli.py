@@ -1,6 +1,7 @@
 import asyncio
 
 import pytest
+from sqlalchemy import make_url
 from sqlmodel import select
 from typer.testing import CliRunner
 
@@ -56,3 +57,18 @@ async def test_create_admin_names_an_unreachable_database(monkeypatch):
     result = await run_create_admin("03001234567")
 
     assert result.output.startswith("Cannot connect to DATABASE_URL")
+
+
+@pytest.mark.parametrize(
+    ("database_name", "expected_text"),
+    [("rawan_absent", '"rawan_absent"'), ("postgres", "alembic upgrade head")],
+)
+async def test_create_admin_names_an_absent_or_empty_database(
+    settings, monkeypatch, database_name, expected_text
+):
+    url = make_url(settings.database_url).set(database=database_name)
+    monkeypatch.setenv("DATABASE_URL", url.render_as_string(hide_password=False))
+
+    result = await run_create_admin("03001234567")
+
+    assert expected_text in result.output
