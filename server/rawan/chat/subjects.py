@@ -27,7 +27,9 @@ from rawan.chat.schemas import SubjectPublic, SubjectReference
 from rawan.core.errors import NotFoundError
 from rawan.listings.models import Listing, ListingStatus
 from rawan.listings.visibility import IS_SELLER_VISIBLE
+from rawan.orders.models import Order
 from rawan.photos.urls import build_photo_url
+from rawan.restaurants.models import Restaurant
 from rawan.rides.models import Ride
 from rawan.runtime.transaction import Transaction
 
@@ -61,7 +63,23 @@ SELECT_RIDES: Select[*tuple[Any, ...]] = select(
     null().label("photo_id"),
     null().label("listing_status"),
 ).where(col(Ride.id) == ANY_SUBJECT_ID)
-SELECT_SUBJECTS = union_all(SELECT_LISTINGS, SELECT_RIDES)
+DELIVERER_ID = case((col(Order.is_vendor_delivery), col(Order.vendor_id)), else_=Order.courier_id)
+SELECT_ORDERS: Select[*tuple[Any, ...]] = (
+    select(
+        literal(SubjectType.ORDER.value).label("type"),
+        col(Order.id),
+        col(Restaurant.name).label("title"),
+        col(Order.total).label("price"),
+        col(Order.customer_id),
+        DELIVERER_ID.label("provider_id"),
+        col(Order.ended_at).is_not(None).label("has_ended"),
+        col(Restaurant.photo_id),
+        null().label("listing_status"),
+    )
+    .join_from(Order, Restaurant)
+    .where(col(Order.id) == ANY_SUBJECT_ID)
+)
+SELECT_SUBJECTS = union_all(SELECT_LISTINGS, SELECT_RIDES, SELECT_ORDERS)
 
 
 @dataclass(frozen=True)

@@ -41,7 +41,7 @@ SELECT_FEED: Select[*tuple[Any, ...]] = (
 async def list_feed(
     transaction: Transaction, locale: Locale, query: FeedQuery
 ) -> Page[ListingSummaryPublic]:
-    words = build_search_key(query.q).split()
+    words = set(build_search_key(query.q).split())
     if query.q and not words:
         return Page(items=[])
     if words:

@@ -1,7 +1,12 @@
 import pytest
+from sqlmodel import select
 
+from benchmarks.feed_data import insert_listings
 from rawan.core.pagination import encode_cursor
 from rawan.listings import service
+from rawan.listings.models import Listing
+from rawan.listings.visibility import build_listed_condition
+from rawan.runtime.transaction import open_transaction
 from tests.fixtures.listings import HAYATABAD, SADDAR, UNIVERSITY_TOWN
 from tests.support.responses import get_error_code, get_items, get_json
 
@@ -43,6 +48,15 @@ async def test_paging_returns_each_of_hundreds_at_one_location_once(
     await create_listing(title="Far", location=HAYATABAD)
 
     assert await list_titles(customer, limit=17) == [*reversed(titles), "Far"]
+
+
+async def test_paging_returns_each_listing_once_at_a_size_that_uses_the_index(customer, runtime):
+    await insert_listings(runtime.settings, runtime.region.center, 2000)
+    async with open_transaction(runtime) as transaction:
+        statement = select(Listing.title).where(build_listed_condition(transaction.now))
+        expected = sorted(await transaction.session.exec(statement))
+
+    assert sorted(await list_titles(customer)) == expected
 
 
 async def test_new_listing_does_not_shift_the_next_page(customer, create_listing):
