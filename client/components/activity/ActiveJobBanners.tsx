@@ -1,0 +1,3 @@
+export function ActiveJobBanners(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function OpenRestaurantsCarousel(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function NearbyListingsCarousel(): null {
+  return null;
+}

@@ -1,0 +1,17 @@
+import { useEffect, useReducer } from "react";
+
+import { getServerTime } from "@/api/serverTime";
+
+/** Returns the server's time in milliseconds, and re-renders the caller every `intervalMs`. */
+export function useServerClock(intervalMs = 1000): number {
+  const [, requestRender] = useReducer((tickCount: number) => tickCount + 1, 0);
+  useEffect(() => {
+    const timer = setInterval(requestRender, intervalMs);
+    return () => clearInterval(timer);
+  }, [intervalMs]);
+  return getServerTime();
+}
+
+export function useSecondsUntil(deadline: string | number): number {
+  return Math.max(0, Math.ceil((new Date(deadline).getTime() - useServerClock()) / 1000));
+}

@@ -1,0 +1,3 @@
+export type AdminParamList = {
+  DeletionRequests: undefined;
+};

@@ -1,0 +1,3 @@
+export type DriverParamList = {
+  DriverApplication: undefined;
+};

@@ -1,0 +1,5 @@
+export type FoodParamList = {
+  Restaurants: undefined;
+  OrderTracking: { orderId: string };
+  OrderReceipt: { orderId: string };
+};

@@ -1,0 +1,5 @@
+export type MarketParamList = {
+  Market: undefined;
+  Listing: { listingId: string };
+  MyListings: undefined;
+};

@@ -1,0 +1,3 @@
+export type VendorParamList = {
+  VendorApplication: undefined;
+};
