@@ -1,8 +1,10 @@
-import { fireEventAsync, screen } from "@testing-library/react-native";
+import { act, fireEvent, fireEventAsync, screen } from "@testing-library/react-native";
 
 /** Waits for an enabled control, then presses it. */
 export async function pressControl(role: string, name: string | RegExp) {
-  await fireEventAsync.press(await screen.findByRole(role, { name, disabled: false }));
+  const control = await screen.findByRole(role, { name, disabled: false });
+  // fireEventAsync awaits the handler, which does not return while a sheet that it opened is shown.
+  await act(async () => void fireEvent.press(control));
 }
 
 export function pressButton(name: string | RegExp) {

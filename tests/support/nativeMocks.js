@@ -19,6 +19,14 @@ jest.mock("expo-crypto", () => ({
 }));
 jest.mock("expo-font", () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 
+// A response that arrives after its test starts a five-minute cache timer, which would keep Jest alive.
+require("@tanstack/react-query").timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearInterval: (timer) => clearInterval(timer),
+});
+
 // FlashList's own jestSetup replaces the component with undefined; it only needs these sizes.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
   const measureViewport = () => ({ x: 0, y: 0, width: 400, height: 900 });
