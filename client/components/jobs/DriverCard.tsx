@@ -1,0 +1,42 @@
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { DriverCardPublic } from "@/api/generated";
+import { Plate } from "@/components/jobs/Plate";
+import { AppText } from "@/components/ui/AppText";
+import { Avatar } from "@/components/ui/Avatar";
+import { Icon } from "@/components/ui/Icon";
+import { Column, Row } from "@/components/ui/Layout";
+import { useFormatter } from "@/hooks/useFormatter";
+
+interface DriverCardProps {
+  driver: DriverCardPublic;
+  /** Replaces the framed plate, which then follows the vehicle as text. */
+  trailing?: ReactNode;
+}
+
+export function DriverCard({ driver, trailing }: DriverCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { joinParts } = useFormatter();
+  return (
+    <Row>
+      <Avatar name={driver.name} photoUrl={driver.photoUrl} />
+      <Column flex>
+        <AppText variant="label" numberOfLines={2}>
+          {driver.name || t("common.deletedUser")}
+        </AppText>
+        <Row gap="xs">
+          <Icon name="star" size={14} color="accent" />
+          <AppText variant="small" color="textSecondary" numberOfLines={2} flex>
+            {joinParts(
+              driver.rating?.toFixed(1) ?? t("jobs.newDriver"),
+              `${driver.vehicleColor} ${driver.vehicleModel}`.trim(),
+              trailing ? driver.plate : null,
+            )}
+          </AppText>
+        </Row>
+      </Column>
+      {trailing || (driver.plate ? <Plate plate={driver.plate} /> : null)}
+    </Row>
+  );
+}
