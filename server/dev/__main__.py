@@ -21,6 +21,7 @@ from dev.services import (
 )
 from dev.settings import SERVER_DIRECTORY, DevSettings
 from dev.worker import celery_app
+from rawan.geo.errors import RegionFileError
 from rawan.runtime.periodic import TaskQueue
 
 cli = typer.Typer(add_completion=False, pretty_exceptions_enable=False)
@@ -97,5 +98,5 @@ def export_openapi() -> None:
 if __name__ == "__main__":
     try:
         cli()
-    except ServiceUnreachableError as error:
+    except (ServiceUnreachableError, RegionFileError) as error:
         sys.exit(str(error))

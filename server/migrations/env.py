@@ -8,7 +8,7 @@ from alembic.autogenerate.api import AutogenContext
 from sqlalchemy import Connection
 
 from rawan.core.database import JsonType, create_database_engine
-from rawan.core.settings import DatabaseSettings
+from rawan.core.settings import DatabaseSettings, check_environment
 from rawan.tables import metadata
 
 
@@ -26,8 +26,13 @@ def run_migrations(connection: Connection) -> None:
         context.run_migrations()
 
 
+def read_database_url() -> str:
+    check_environment(DatabaseSettings)
+    return DatabaseSettings().database_url
+
+
 async def migrate_database() -> None:
-    database_url = context.config.attributes.get("database_url") or DatabaseSettings().database_url
+    database_url = context.config.attributes.get("database_url") or read_database_url()
     engine = create_database_engine(database_url)
     try:
         async with engine.connect() as connection:
