@@ -1,0 +1,62 @@
+import type { Locale } from "@/api/generated";
+import { LANGUAGES } from "@/constants/languages";
+import { createFormatter, formatCountdown, formatPhone } from "@/lib/format";
+import { i18n } from "@/locales/i18n";
+import { setLocale } from "@/stores/preferences";
+
+const NOW = new Date(2027, 0, 8, 20, 25).getTime();
+
+function getFormatter(locale: Locale = "en") {
+  setLocale(locale);
+  return createFormatter(i18n.t, LANGUAGES[locale].direction, () => NOW);
+}
+
+it.each([
+  ["en", "Rs 1,250"],
+  ["ur", "1,250 روپے"],
+  ["ps", "1,250 روپۍ"],
+] as const)("formats an amount in %s", (locale, expected) => {
+  expect(getFormatter(locale).formatRupees(1250)).toBe(expected);
+});
+
+it("uses the Gregorian calendar in Pashto", () => {
+  expect(getFormatter("ps").formatDate(new Date(2026, 2, 21))).toBe("21 مارچ 2026");
+});
+
+it.each([
+  [0, "12:05 am"],
+  [12, "12:05 pm"],
+  [20, "8:05 pm"],
+])("formats hour %i on the 12-hour clock", (hour, expected) => {
+  expect(getFormatter().formatTime(new Date(2027, 0, 8, hour, 5))).toBe(expected);
+});
+
+it.each([
+  [8, "Today"],
+  [7, "Yesterday"],
+  [6, "6 January"],
+])("names day %i of the month", (day, expected) => {
+  expect(getFormatter().formatDay(new Date(2027, 0, day))).toBe(expected);
+});
+
+it.each([
+  [-5, "Just now"],
+  [1, "1 minute ago"],
+  [150, "2 hours ago"],
+  [3 * 24 * 60, "3 days ago"],
+  [7 * 24 * 60, "1 January"],
+])("describes an age of %i minutes", (minutes, expected) => {
+  expect(getFormatter().formatRelativeTime(NOW - minutes * 60_000)).toBe(expected);
+});
+
+it("formats a long duration in hours and minutes", () => {
+  expect(getFormatter().formatDuration(135)).toBe("2 h 15 min");
+});
+
+it("keeps a phone number left to right", () => {
+  expect(formatPhone("+923001234567")).toBe("\u2066+92 300 1234567\u2069");
+});
+
+it("pads the seconds of a countdown", () => {
+  expect(formatCountdown(62)).toBe("1:02");
+});
