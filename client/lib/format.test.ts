@@ -2,12 +2,11 @@ import type { Locale } from "@/api/generated";
 import { LANGUAGES } from "@/constants/languages";
 import { createFormatter, formatCountdown, formatPhone } from "@/lib/format";
 import { i18n } from "@/locales/i18n";
-import { setLocale } from "@/stores/preferences";
 
 const NOW = new Date(2027, 0, 8, 20, 25).getTime();
 
 function getFormatter(locale: Locale = "en") {
-  setLocale(locale);
+  void i18n.changeLanguage(locale);
   return createFormatter(i18n.t, LANGUAGES[locale].direction, () => NOW);
 }
 

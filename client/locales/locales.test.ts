@@ -2,7 +2,6 @@ import { en } from "@/locales/en";
 import { i18n } from "@/locales/i18n";
 import { ps } from "@/locales/ps";
 import { ur } from "@/locales/ur";
-import { setLocale } from "@/stores/preferences";
 
 function flattenTexts(node: object, prefix = ""): [key: string, text: string][] {
   return Object.entries(node).flatMap(([key, value]) =>
@@ -34,7 +33,7 @@ it("uses no Urdu-only letter in Pashto", () => {
 });
 
 it("isolates a Latin name inside a right-to-left sentence", () => {
-  setLocale("ur");
+  void i18n.changeLanguage("ur");
 
   expect(i18n.t("home.greeting", { name: "Ayesha" })).toBe("سلام، \u2068Ayesha\u2069");
 });
