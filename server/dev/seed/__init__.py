@@ -6,6 +6,7 @@ from sqlmodel import select
 
 from dev.gateways import FakePushGateway, InMemorySmsGateway
 from dev.seed.accounts import seed_logins
+from dev.seed.back_office import seed_waiting_work
 from dev.seed.drivers import seed_login_drivers, seed_sample_drivers
 from dev.seed.listings import seed_sample_listings
 from dev.seed.restaurants import seed_login_restaurant, seed_sample_restaurants
@@ -32,5 +33,6 @@ async def seed_database(
                 await seed_sample_drivers(transaction)
                 await seed_sample_restaurants(transaction, photo_directory)
                 await seed_sample_listings(transaction, photo_directory)
+                await seed_waiting_work(transaction, photo_directory)
     finally:
         await runtime.engine.dispose()

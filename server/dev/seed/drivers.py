@@ -29,7 +29,6 @@ LOGIN_VEHICLES = [
     (BIKE_DRIVER, Vehicle(VehicleType.BIKE, "Honda CG 125", "Red", "FK 3092")),
     (CAR_DRIVER, Vehicle(VehicleType.CAR, "Suzuki Alto", "White", "BC 4821")),
 ]
-APPLICANT_VEHICLE = Vehicle(VehicleType.CAR, "Suzuki Mehran", "Grey", "LEA 1234")
 PICKUP = Place(label="Saddar Bazaar", lat=33.9985, lng=71.5440)
 DROPOFFS = [
     Place(label="Qissa Khwani Bazaar", lat=34.0085, lng=71.5695),
@@ -53,9 +52,6 @@ async def seed_sample_drivers(transaction: Transaction) -> None:
         for rating in RATINGS:
             await add_driver_rating(transaction, user.id, rating)
 
-    applicant = await find_or_create_named_user(transaction, "+923010000007", "Junaid Orakzai")
-    await _create_application(transaction, applicant, APPLICANT_VEHICLE)
-
     for index, (login, _) in enumerate(LOGIN_VEHICLES):
         user = await find_or_create_named_user(transaction, login.phone, login.name)
         for dropoff, age, rating in zip(DROPOFFS, RIDE_AGES, RATINGS, strict=True):
@@ -67,13 +63,13 @@ async def _create_approved_driver(
     transaction: Transaction, phone: str, name: str, vehicle: Vehicle
 ) -> User:
     user = await find_or_create_named_user(transaction, phone, name)
-    driver = await _create_application(transaction, user, vehicle)
+    driver = await create_driver_application(transaction, user, vehicle)
     driver.status = DriverStatus.APPROVED
     grant_role(user, Role.DRIVER)
     return user
 
 
-async def _create_application(
+async def create_driver_application(
     transaction: Transaction, user: User, vehicle: Vehicle
 ) -> DriverProfile:
     photo = await create_photo(transaction, user, PhotoPurpose.LICENCE, _draw_licence(user.name))

@@ -83,9 +83,33 @@ def upgrade() -> None:
         sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
         sa.Column("suspended_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
         sa.Column("deletion_requested_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("deletion_reminded_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
         sa.Column("deleted_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("phone", name=op.f("uq_users_phone")),
+    )
+    op.create_index(op.f("ix_users_created_at_id"), "users", ["created_at", "id"], unique=False)
+    op.create_index(
+        op.f("ix_users_deletion_requested_at"),
+        "users",
+        ["deletion_requested_at"],
+        unique=False,
+        postgresql_where=sa.text("deletion_requested_at IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_users_search",
+        "users",
+        ["search_key", "phone"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_key": "gin_trgm_ops", "phone": "gin_trgm_ops"},
+    )
+    op.create_index(
+        op.f("ix_users_suspended_at"),
+        "users",
+        ["suspended_at"],
+        unique=False,
+        postgresql_where=sa.text("suspended_at IS NOT NULL"),
     )
     op.create_table(
         "audit_entries",
@@ -595,6 +619,13 @@ def upgrade() -> None:
             "customer_id", "client_id", name=op.f("uq_rides_customer_id_client_id")
         ),
     )
+    op.create_index(
+        "ix_rides_cancelled",
+        "rides",
+        ["ended_at"],
+        unique=False,
+        postgresql_where=sa.text("started_at IS NOT NULL AND cancelled_by IS NOT NULL"),
+    )
     op.create_index(op.f("ix_rides_created_at_id"), "rides", ["created_at", "id"], unique=False)
     op.create_index(
         op.f("ix_rides_customer_id_created_at_id"),
@@ -681,6 +712,18 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("driver_id", name=op.f("pk_driver_locations")),
+    )
+    op.create_table(
+        "former_ride_drivers",
+        sa.Column("driver_id", sa.Uuid(), nullable=False),
+        sa.Column("ride_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["driver_id"], ["users.id"], name=op.f("fk_former_ride_drivers_driver_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["ride_id"], ["rides.id"], name=op.f("fk_former_ride_drivers_ride_id")
+        ),
+        sa.PrimaryKeyConstraint("driver_id", "ride_id", name=op.f("pk_former_ride_drivers")),
     )
     op.create_table(
         "menu_items",
@@ -823,6 +866,13 @@ def upgrade() -> None:
         ["customer_id"],
         unique=False,
         postgresql_where=sa.text("ended_at IS NULL"),
+    )
+    op.create_index(
+        "ix_orders_cancelled",
+        "orders",
+        ["ended_at"],
+        unique=False,
+        postgresql_where=sa.text("picked_up_at IS NOT NULL AND end_cause IS NOT NULL"),
     )
     op.create_index(op.f("ix_orders_courier_id"), "orders", ["courier_id"], unique=False)
     op.create_index(op.f("ix_orders_created_at"), "orders", ["created_at"], unique=False)
@@ -993,6 +1043,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_orders_created_at"), table_name="orders")
     op.drop_index(op.f("ix_orders_courier_id"), table_name="orders")
     op.drop_index(
+        "ix_orders_cancelled",
+        table_name="orders",
+        postgresql_where=sa.text("picked_up_at IS NOT NULL AND end_cause IS NOT NULL"),
+    )
+    op.drop_index(
         "ix_orders_active", table_name="orders", postgresql_where=sa.text("ended_at IS NULL")
     )
     op.drop_table("orders")
@@ -1004,6 +1059,7 @@ def downgrade() -> None:
     )
     op.drop_table("messages")
     op.drop_table("menu_items")
+    op.drop_table("former_ride_drivers")
     op.drop_table("driver_locations")
     op.drop_table("threads")
     op.drop_index(
@@ -1023,6 +1079,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_rides_driver_id_created_at_id"), table_name="rides")
     op.drop_index(op.f("ix_rides_customer_id_created_at_id"), table_name="rides")
     op.drop_index(op.f("ix_rides_created_at_id"), table_name="rides")
+    op.drop_index(
+        "ix_rides_cancelled",
+        table_name="rides",
+        postgresql_where=sa.text("started_at IS NOT NULL AND cancelled_by IS NOT NULL"),
+    )
     op.drop_table("rides")
     op.drop_index(op.f("ix_restaurants_status_applied_at_id"), table_name="restaurants")
     op.drop_table("restaurants")
@@ -1088,6 +1149,23 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_audit_entries_created_at_id"), table_name="audit_entries")
     op.drop_index(op.f("ix_audit_entries_affected_user_id"), table_name="audit_entries")
     op.drop_table("audit_entries")
+    op.drop_index(
+        op.f("ix_users_suspended_at"),
+        table_name="users",
+        postgresql_where=sa.text("suspended_at IS NOT NULL"),
+    )
+    op.drop_index(
+        "ix_users_search",
+        table_name="users",
+        postgresql_using="gin",
+        postgresql_ops={"search_key": "gin_trgm_ops", "phone": "gin_trgm_ops"},
+    )
+    op.drop_index(
+        op.f("ix_users_deletion_requested_at"),
+        table_name="users",
+        postgresql_where=sa.text("deletion_requested_at IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_users_created_at_id"), table_name="users")
     op.drop_table("users")
     op.drop_index(op.f("ix_sign_in_codes_phone_created_at"), table_name="sign_in_codes")
     op.drop_index(op.f("ix_sign_in_codes_created_at"), table_name="sign_in_codes")

@@ -5,7 +5,7 @@ from datetime import timedelta
 
 from anyio import to_thread
 from passlib.hash import pbkdf2_sha256
-from sqlmodel import col, select
+from sqlmodel import col, delete, select
 
 from rawan.accounts.code_limits import check_code_limits
 from rawan.accounts.errors import CodeAttemptLimitError, CodeExpiredError, CodeIncorrectError
@@ -60,6 +60,12 @@ async def consume_code(transaction: Transaction, phone: str, code: str) -> None:
     if remaining_attempts == 0:
         raise CodeAttemptLimitError(f"code {stored_code.id} has no attempts left")
     raise CodeIncorrectError(f"code {stored_code.id} does not match", count=remaining_attempts)
+
+
+async def delete_codes(transaction: Transaction, phone: str) -> None:
+    """Delete the codes of `phone`, and block its sign-in until the transaction ends."""
+    await _lock_phone(transaction, phone)
+    await transaction.session.exec(delete(SignInCode).where(col(SignInCode.phone) == phone))
 
 
 async def _lock_phone(transaction: Transaction, phone: str) -> None:

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import Index
+from sqlalchemy import Index, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlmodel import Field
 
@@ -22,6 +22,22 @@ class User(Table, table=True):
     """An account. After deletion the row stays, without phone and name, for old receipts."""
 
     __tablename__ = "users"
+    __table_args__ = (
+        Index(None, "created_at", "id"),
+        Index(
+            "ix_users_search",
+            "search_key",
+            "phone",
+            postgresql_using="gin",
+            postgresql_ops={"search_key": "gin_trgm_ops", "phone": "gin_trgm_ops"},
+        ),
+        Index(None, "suspended_at", postgresql_where=text("suspended_at IS NOT NULL")),
+        Index(
+            None,
+            "deletion_requested_at",
+            postgresql_where=text("deletion_requested_at IS NOT NULL"),
+        ),
+    )
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     phone: str | None = Field(unique=True)
@@ -37,6 +53,7 @@ class User(Table, table=True):
     created_at: datetime
     suspended_at: datetime | None = None
     deletion_requested_at: datetime | None = None
+    deletion_reminded_at: datetime | None = None
     deleted_at: datetime | None = None
 
 

@@ -41,7 +41,8 @@ async def lock_user(transaction: Transaction, user_id: UUID) -> User:
     user = await transaction.session.get(
         User, user_id, with_for_update={"key_share": True}, populate_existing=True
     )
-    if user is None:
+    # A request that waited for the lock during a deletion must not write the user's data back.
+    if user is None or user.deleted_at is not None:
         raise NotFoundError(f"user {user_id} does not exist")
     return user
 

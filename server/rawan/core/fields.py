@@ -17,7 +17,8 @@ MAX_LONG_TEXT_LENGTH = 2000
 MAX_QUERY_LENGTH = 100
 MAX_PRICE = 10_000_000
 
-PHONE_PATTERN = re.compile(r"(?:(?:\+|00)?92)?0?(3[0-9]{9})")
+PHONE_PREFIX_PATTERN = r"(?:(?:\+|00)?92)?0?"
+PHONE_PATTERN = re.compile(PHONE_PREFIX_PATTERN + "(3[0-9]{9})")
 # Commas group by thousands (150,000) or by lakhs (1,50,000).
 PRICE_PATTERN = re.compile(r"[0-9]{1,12}|[0-9]{1,3}(?:,[0-9]{2,3}){0,3},[0-9]{3}")
 CURRENCY_PATTERN = re.compile(r"^(?:rs|pkr|₨)\.?\s*|\s*(?:/[-=]?|rs\.?|pkr|rupees|روپے|روپۍ)$")

@@ -8,6 +8,7 @@ from uuid import UUID
 
 from pydantic import AwareDatetime, Field, TypeAdapter
 from pydantic_core import to_json
+from sqlalchemy import SQLColumnExpression
 from sqlalchemy.orm import Mapped
 from sqlmodel import literal, tuple_
 from sqlmodel.sql.expression import Select, SelectOfScalar
@@ -64,6 +65,20 @@ def limit_newest_first(
         conditions.append(tuple_(time_column, id_column) < tuple_(literal(time), literal(row_id)))
     ordered = statement.where(*conditions).order_by(time_column.desc(), id_column.desc())
     return cast(StatementT, ordered.limit(query.limit + 1))
+
+
+def limit_oldest_first(
+    statement: StatementT,
+    time_column: SQLColumnExpression[Any],
+    id_column: Mapped[UUID],
+    query: PageQuery,
+) -> StatementT:
+    """The ascending counterpart of `limit_newest_first`."""
+    ordered = statement.order_by(time_column, id_column).limit(query.limit + 1)
+    if query.cursor is not None:
+        key = decode_cursor(query.cursor, TIME_KEY_ADAPTER)
+        ordered = ordered.where(tuple_(time_column, id_column) > tuple_(*map(literal, key)))
+    return cast(StatementT, ordered)
 
 
 def build_page(

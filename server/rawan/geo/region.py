@@ -1,6 +1,7 @@
 """A region directory, loaded once per process."""
 
 from dataclasses import dataclass
+from datetime import datetime, time
 from pathlib import Path
 from zoneinfo import ZoneInfo
 
@@ -21,6 +22,9 @@ class Region:
     attribution: str
     road_network: RoadNetwork
     gazetteer: Gazetteer
+
+    def get_day_start(self, now: datetime) -> datetime:
+        return datetime.combine(now.astimezone(self.time_zone), time.min, self.time_zone)
 
 
 def load_region(region_directory: Path) -> Region:

@@ -30,7 +30,7 @@ async def create_listing(transaction: Transaction, user: User, values: ListingCr
         select(Listing).where(Listing.seller_id == seller.id, Listing.client_id == values.client_id)
     )
     if existing_listing is not None:
-        _check_not_removed(existing_listing)
+        check_not_removed(existing_listing)
         return existing_listing
     check_no_deletion_pending(seller)
     await _check_daily_limit(transaction, seller)
@@ -53,7 +53,7 @@ async def update_listing(
 ) -> Listing:
     seller = await lock_user(transaction, user.id)
     listing = await _lock_own_listing(transaction, seller, listing_id)
-    _check_not_removed(listing)
+    check_not_removed(listing)
     if listing.status == ListingStatus.SOLD and values.type == ListingType.SERVICE:
         raise ServiceNotSellableError(f"sold listing {listing_id} cannot become a service")
     # An edit sends the stored grid point back, which can lie just outside the service area.
@@ -68,7 +68,7 @@ async def update_listing(
 
 async def mark_listing_sold(transaction: Transaction, user: User, listing_id: UUID) -> Listing:
     listing = await _lock_own_listing(transaction, user, listing_id)
-    _check_not_removed(listing)
+    check_not_removed(listing)
     if listing.type == ListingType.SERVICE:
         raise ServiceNotSellableError(f"listing {listing_id} is a service")
     if listing.status == ListingStatus.ACTIVE:
@@ -103,7 +103,7 @@ async def _lock_own_listing(transaction: Transaction, user: User, listing_id: UU
     return listing
 
 
-def _check_not_removed(listing: Listing) -> None:
+def check_not_removed(listing: Listing) -> None:
     if listing.status == ListingStatus.REMOVED:
         raise ListingRemovedError(f"listing {listing.id} is removed")
 

@@ -1,6 +1,5 @@
 """A vendor's live orders, sales and order history."""
 
-from datetime import datetime, time
 from typing import Any
 
 from sqlmodel import case, col, func, select
@@ -22,8 +21,7 @@ async def list_live_orders(transaction: Transaction, vendor: User) -> list[Order
 
 
 async def sum_daily_sales(transaction: Transaction, vendor: User) -> DailySalesPublic:
-    time_zone = transaction.runtime.region.time_zone
-    day_start = datetime.combine(transaction.now.astimezone(time_zone), time.min, time_zone)
+    day_start = transaction.runtime.region.get_day_start(transaction.now)
     result = await transaction.session.exec(
         select(func.coalesce(func.sum(VENDOR_AMOUNT), 0), func.count()).where(
             Order.vendor_id == vendor.id,

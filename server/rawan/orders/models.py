@@ -10,6 +10,7 @@ from rawan.geo.schemas import Place
 from rawan.orders.schemas import OrderEndCause, OrderLine, OrderRole, OrderStatus
 
 ACTIVE_PREDICATE = text("ended_at IS NULL")
+IS_ORDER_CANCELLED_AFTER_PICKUP = text("picked_up_at IS NOT NULL AND end_cause IS NOT NULL")
 
 
 class Order(Table, table=True):
@@ -21,6 +22,7 @@ class Order(Table, table=True):
         Index(None, "customer_id", "created_at", "id"),
         Index(None, "vendor_id", "ended_at", "id"),
         Index("ix_orders_active", "customer_id", postgresql_where=ACTIVE_PREDICATE),
+        Index("ix_orders_cancelled", "ended_at", postgresql_where=IS_ORDER_CANCELLED_AFTER_PICKUP),
         CheckConstraint("total = subtotal + delivery_fee", name="total"),
     )
 

@@ -3,7 +3,7 @@ from enum import StrEnum
 from uuid import UUID, uuid4
 
 from sqlalchemy import Index, UniqueConstraint, text
-from sqlmodel import Field
+from sqlmodel import Field, col
 
 from rawan.core.database import JsonType, Table, build_enum_type
 from rawan.dispatch.transitions import TransitionTable
@@ -11,6 +11,7 @@ from rawan.fares.schemas import FareBreakdown, FareRulePublic
 from rawan.geo.schemas import Place, VehicleType
 
 NO_SHOW_DELAY = timedelta(minutes=5)
+IS_RIDE_CANCELLED_AFTER_PICKUP = text("started_at IS NOT NULL AND cancelled_by IS NOT NULL")
 
 
 class RideStatus(StrEnum):
@@ -54,6 +55,7 @@ class Ride(Table, table=True):
         Index(None, "customer_id", "created_at", "id"),
         Index(None, "driver_id", "created_at", "id"),
         Index(None, "created_at", "id"),
+        Index("ix_rides_cancelled", "ended_at", postgresql_where=IS_RIDE_CANCELLED_AFTER_PICKUP),
         Index(None, "search_expires_at", postgresql_where=text("search_expires_at IS NOT NULL")),
     )
 
@@ -92,6 +94,18 @@ class Ride(Table, table=True):
     updated_at: datetime
     started_at: datetime | None = None
     ended_at: datetime | None = None
+
+
+IS_RIDE_ACTIVE = col(Ride.ended_at).is_(None)
+
+
+class FormerRideDriver(Table, table=True):
+    """A driver who left a ride before pickup. Its notifications still quote that driver."""
+
+    __tablename__ = "former_ride_drivers"
+
+    driver_id: UUID = Field(foreign_key="users.id", primary_key=True)
+    ride_id: UUID = Field(foreign_key="rides.id", primary_key=True)
 
 
 class RideSample(Table, table=True):

@@ -16,7 +16,7 @@ from rawan.dispatch.offers import (
 )
 from rawan.dispatch.schemas import JobSummary, JobType, Leg
 from rawan.rides.access import lock_ride
-from rawan.rides.models import Ride, RideStatus
+from rawan.rides.models import FormerRideDriver, Ride, RideStatus
 from rawan.rides.status import announce_to_customer, change_status, notify_driver
 from rawan.runtime.transaction import Transaction
 
@@ -62,7 +62,10 @@ async def decline_ride(transaction: Transaction, user: User, ride_id: UUID) -> N
 async def restart_search(transaction: Transaction, ride: Ride) -> None:
     """Release the ride's driver and start a full search without them."""
     change_status(transaction, ride, RideStatus.REQUESTED)
-    await release_driver(transaction, ride.id)
+    assignment = await release_driver(transaction, ride.id)
+    await transaction.session.merge(
+        FormerRideDriver(driver_id=assignment.driver_id, ride_id=ride.id)
+    )
     ride.driver_id = None
     ride.decline_count = 0
     ride.search_expires_at = transaction.now + SEARCH_TIMEOUT

@@ -8,9 +8,9 @@ from rawan.admin.drivers.schemas import (
     AdminDriverPublic,
     AdminDriverQuery,
     AdminDriverSummaryPublic,
-    DriverDecisionCreate,
 )
 from rawan.admin.drivers.service import list_drivers, load_driver, review_driver
+from rawan.admin.schemas import DecisionCreate
 from rawan.core.pagination import Page
 from rawan.drivers.models import DriverStatus
 from rawan.runtime.dependencies import TransactionDep
@@ -40,13 +40,13 @@ async def approve_driver(
 
 @router.post("/{driver_id}/reject")
 async def reject_driver(
-    driver_id: UUID, body: DriverDecisionCreate, transaction: TransactionDep, admin: CurrentAdmin
+    driver_id: UUID, body: DecisionCreate, transaction: TransactionDep, admin: CurrentAdmin
 ) -> AdminDriverPublic:
     return await review_driver(transaction, admin, driver_id, DriverStatus.REJECTED, body.reason)
 
 
 @router.post("/{driver_id}/suspend")
 async def suspend_driver(
-    driver_id: UUID, body: DriverDecisionCreate, transaction: TransactionDep, admin: CurrentAdmin
+    driver_id: UUID, body: DecisionCreate, transaction: TransactionDep, admin: CurrentAdmin
 ) -> AdminDriverPublic:
     return await review_driver(transaction, admin, driver_id, DriverStatus.SUSPENDED, body.reason)

@@ -1,7 +1,6 @@
 from datetime import datetime
 from uuid import UUID
 
-from rawan.core.fields import Reason
 from rawan.core.pagination import PageQuery
 from rawan.core.schemas import Schema
 from rawan.drivers.models import DriverStatus
@@ -11,10 +10,6 @@ from rawan.geo.schemas import VehicleType
 
 class AdminDriverQuery(PageQuery):
     status: DriverStatus = DriverStatus.PENDING
-
-
-class DriverDecisionCreate(Schema):
-    reason: Reason
 
 
 class AdminDriverSummaryPublic(Schema):

@@ -9,8 +9,8 @@ from rawan.admin.restaurants.schemas import (
     AdminRestaurantDetailPublic,
     AdminRestaurantPublic,
     AdminRestaurantQuery,
-    RestaurantDecisionCreate,
 )
+from rawan.admin.schemas import DecisionCreate
 from rawan.core.pagination import Page
 from rawan.restaurants.models import RestaurantStatus
 from rawan.runtime.dependencies import TransactionDep
@@ -45,7 +45,7 @@ async def approve_restaurant(
 @router.post("/{restaurant_id}/reject")
 async def reject_restaurant(
     restaurant_id: UUID,
-    body: RestaurantDecisionCreate,
+    body: DecisionCreate,
     transaction: TransactionDep,
     admin: CurrentAdmin,
 ) -> AdminRestaurantPublic:
@@ -57,7 +57,7 @@ async def reject_restaurant(
 @router.post("/{restaurant_id}/suspend")
 async def suspend_restaurant(
     restaurant_id: UUID,
-    body: RestaurantDecisionCreate,
+    body: DecisionCreate,
     transaction: TransactionDep,
     admin: CurrentAdmin,
 ) -> AdminRestaurantPublic:

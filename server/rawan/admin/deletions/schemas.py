@@ -1,0 +1,6 @@
+from rawan.account_deletion.schemas import DeletionRequestPublic
+from rawan.admin.schemas import ContactPublic
+
+
+class AdminDeletionRequestPublic(DeletionRequestPublic):
+    user: ContactPublic

@@ -1,0 +1,61 @@
+"""The queue of deletion requests."""
+
+from uuid import UUID
+
+import structlog
+from sqlmodel import col, or_, select, update
+
+from rawan.account_deletion.job_erasure import select_job_ids
+from rawan.account_deletion.service import build_deletion_request, complete_deletion
+from rawan.accounts.errors import SmsUnavailableError
+from rawan.accounts.models import User
+from rawan.admin.audit import record_admin_action
+from rawan.admin.deletions.schemas import AdminDeletionRequestPublic
+from rawan.admin.models import AuditAction, AuditEntry
+from rawan.admin.schemas import build_contact
+from rawan.core.pagination import Page, PageQuery, build_page, limit_oldest_first
+from rawan.core.translations import translate_message
+from rawan.runtime.transaction import Transaction
+
+logger = structlog.get_logger()
+
+
+async def list_deletion_requests(
+    transaction: Transaction, query: PageQuery
+) -> Page[AdminDeletionRequestPublic]:
+    requested_at = col(User.deletion_requested_at)
+    statement = select(User).where(requested_at.is_not(None))
+    result = await transaction.session.exec(
+        limit_oldest_first(statement, requested_at, col(User.id), query)
+    )
+    return build_page(
+        result.all(),
+        query,
+        build_item=_build_request_public,
+        get_key=lambda user: (user.deletion_requested_at, user.id),
+    )
+
+
+async def complete_deletion_request(transaction: Transaction, admin: User, user_id: UUID) -> None:
+    phone = await complete_deletion(transaction, user_id)
+    concerns_user = or_(
+        AuditEntry.affected_user_id == user_id,
+        col(AuditEntry.target_id).in_(select_job_ids(user_id)),
+    )
+    await transaction.session.exec(update(AuditEntry).where(concerns_user).values(detail=""))
+    record_admin_action(transaction, admin, AuditAction.COMPLETE_DELETION, affected_user_id=user_id)
+    user = await transaction.session.get_one(User, user_id)
+    await transaction.commit()
+
+    # The account can no longer receive a notification.
+    text = translate_message(user.locale, "sms.deletion_completed")
+    try:
+        await transaction.runtime.gateways.sms.send(phone, text)
+    except SmsUnavailableError:
+        logger.warning("deletion_confirmation_failed", user_id=str(user_id))
+
+
+def _build_request_public(user: User) -> AdminDeletionRequestPublic:
+    assert user.deletion_requested_at is not None
+    request = build_deletion_request(user.deletion_requested_at)
+    return AdminDeletionRequestPublic(**dict(request), user=build_contact(user))

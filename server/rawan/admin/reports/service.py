@@ -1,0 +1,119 @@
+"""The review of reports, and the removal of listings."""
+
+from uuid import UUID
+
+from sqlalchemy.orm import aliased
+from sqlmodel import col, select
+
+from rawan.accounts.models import User
+from rawan.admin.audit import record_admin_action
+from rawan.admin.models import AuditAction
+from rawan.admin.reports.schemas import AdminReportPublic, AdminReportQuery, ReportedListingPublic
+from rawan.admin.schemas import build_contact
+from rawan.core.errors import InvalidTransitionError, NotFoundError
+from rawan.core.pagination import Page, build_page, limit_newest_first
+from rawan.listings.models import Listing
+from rawan.listings.service import check_not_removed, lock_listing, remove_listing
+from rawan.notifications.models import NotificationTarget
+from rawan.notifications.service import notify_user
+from rawan.photos.urls import build_photo_url
+from rawan.reports.models import Report, ReportStatus
+from rawan.runtime.transaction import Transaction
+
+Reporter = aliased(User)
+REPORTS_QUERY = (
+    select(Report, Reporter, User, Listing)
+    .join_from(Report, Reporter, col(Reporter.id) == Report.reporter_id)
+    .join(User, col(User.id) == Report.reported_user_id)
+    .outerjoin(Listing, col(Listing.id) == Report.listing_id)
+)
+
+
+async def list_reports(
+    transaction: Transaction, query: AdminReportQuery
+) -> Page[AdminReportPublic]:
+    statement = REPORTS_QUERY.where(Report.status == query.status)
+    result = await transaction.session.exec(
+        limit_newest_first(statement, col(Report.created_at), col(Report.id), query)
+    )
+    return build_page(
+        result.all(),
+        query,
+        build_item=lambda row: _build_report_public(*row),
+        get_key=lambda row: (row[0].created_at, row[0].id),
+    )
+
+
+async def close_report(transaction: Transaction, admin: User, report_id: UUID) -> None:
+    report = await transaction.session.get(Report, report_id, with_for_update={"key_share": True})
+    if report is None:
+        raise NotFoundError(f"report {report_id} does not exist")
+    if report.status == ReportStatus.CLOSED:
+        raise InvalidTransitionError(f"report {report_id} is already closed")
+    await _close_and_notify_reporter(transaction, report)
+    record_admin_action(
+        transaction,
+        admin,
+        AuditAction.CLOSE_REPORT,
+        affected_user_id=report.reported_user_id,
+        target_id=report.id,
+    )
+
+
+async def remove_listing_as_admin(
+    transaction: Transaction, admin: User, listing_id: UUID, reason: str
+) -> None:
+    listing = await lock_listing(transaction, listing_id)
+    check_not_removed(listing)
+    await remove_listing(transaction, listing)
+    open_reports = await transaction.session.exec(
+        select(Report)
+        .where(Report.listing_id == listing_id, Report.status == ReportStatus.OPEN)
+        .with_for_update(key_share=True)
+    )
+    for report in open_reports.all():
+        await _close_and_notify_reporter(transaction, report)
+
+    record_admin_action(
+        transaction,
+        admin,
+        AuditAction.REMOVE_LISTING,
+        affected_user_id=listing.seller_id,
+        target_id=listing_id,
+        detail=reason,
+    )
+    await notify_user(
+        transaction,
+        listing.seller_id,
+        "listing_removed",
+        target=NotificationTarget.LISTING,
+        target_id=listing_id,
+        parameters={"title": listing.title, "reason": reason},
+    )
+
+
+async def _close_and_notify_reporter(transaction: Transaction, report: Report) -> None:
+    report.status = ReportStatus.CLOSED
+    await notify_user(
+        transaction,
+        report.reporter_id,
+        "report_closed",
+        target=NotificationTarget.LISTING if report.listing_id else NotificationTarget.SETTINGS,
+        target_id=report.listing_id,
+    )
+
+
+def _build_report_public(
+    report: Report, reporter: User, reported_user: User, listing: Listing | None
+) -> AdminReportPublic:
+    return AdminReportPublic(
+        **dict(report),
+        reporter=build_contact(reporter),
+        reported_user=build_contact(reported_user),
+        listing=None if listing is None else _build_listing_public(listing),
+    )
+
+
+def _build_listing_public(listing: Listing) -> ReportedListingPublic:
+    thumbnail_url = build_photo_url(next(iter(listing.photo_ids), None))
+    return ReportedListingPublic(**dict(listing), thumbnail_url=thumbnail_url)

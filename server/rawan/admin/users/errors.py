@@ -1,0 +1,5 @@
+from rawan.core.errors import AppError
+
+
+class SelfSuspensionError(AppError):
+    code = "self_suspension"
