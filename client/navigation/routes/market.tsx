@@ -1,1 +1,12 @@
-export const marketRoutes = <></>;
+import { Stack } from "@/navigation/Stack";
+import { PhotoViewerScreen } from "@/screens/photos/PhotoViewerScreen";
+
+export const marketRoutes = (
+  <>
+    <Stack.Screen
+      name="PhotoViewer"
+      component={PhotoViewerScreen}
+      options={{ animation: "fade", gestureEnabled: false }}
+    />
+  </>
+);

@@ -1,0 +1,48 @@
+import { Image } from "expo-image";
+import { type ReactElement, useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator, StyleSheet } from "react-native";
+import { useSafeAreaFrame } from "react-native-safe-area-context";
+import { fitContainer } from "react-native-zoom-toolkit";
+
+import { buildImageSource } from "@/api/photos";
+import { Column } from "@/components/ui/Layout";
+import { StateView } from "@/components/ui/StateView";
+import { useTheme } from "@/hooks/useTheme";
+
+/** Takes the size of the fitted image, which the gallery uses as the bounds of a pan. */
+export function FullScreenPhoto({ url }: { url: string }): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const frame = useSafeAreaFrame();
+  const source = useMemo(() => buildImageSource(url), [url]);
+  const [aspectRatio, setAspectRatio] = useState<number>();
+  const [hasFailed, setHasFailed] = useState(false);
+
+  if (hasFailed) {
+    return (
+      <StateView
+        illustration="gallery"
+        title={t("common.errors.loadFailed")}
+        message={t("market.photos.loadFailed")}
+      />
+    );
+  }
+  return (
+    <Column justify="center" style={fitContainer(aspectRatio ?? 1, frame)}>
+      {aspectRatio === undefined && (
+        <ActivityIndicator size="large" color={colors.text} aria-label={t("common.loading")} />
+      )}
+      <Image
+        accessible
+        accessibilityLabel={t("market.photos.photo")}
+        source={source}
+        contentFit="contain"
+        allowDownscaling={false}
+        onLoad={(event) => setAspectRatio(event.source.width / event.source.height)}
+        onError={() => setHasFailed(true)}
+        style={StyleSheet.absoluteFill}
+      />
+    </Column>
+  );
+}
