@@ -11,8 +11,12 @@ class DevLogin(Schema):
 
 
 CUSTOMER = DevLogin(label="Customer", name="Ayesha Khan", phone="+923000000001", mode="customer")
-BIKE_DRIVER = DevLogin(label="Bike driver", name="Bilal Afridi", phone="+923000000002", mode="driver")
-CAR_DRIVER = DevLogin(label="Car driver", name="Imran Khattak", phone="+923000000003", mode="driver")
+BIKE_DRIVER = DevLogin(
+    label="Bike driver", name="Bilal Afridi", phone="+923000000002", mode="driver"
+)
+CAR_DRIVER = DevLogin(
+    label="Car driver", name="Imran Khattak", phone="+923000000003", mode="driver"
+)
 VENDOR = DevLogin(label="Vendor", name="Gul Rehman", phone="+923000000004", mode="vendor")
 ADMIN = DevLogin(label="Admin", name="Saima Durrani", phone="+923000000005", mode="admin")
 

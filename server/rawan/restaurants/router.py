@@ -22,6 +22,7 @@ from rawan.restaurants.schemas import (
     RestaurantPublic,
     RestaurantQuery,
     RestaurantUpdate,
+    VendorAccountPublic,
 )
 from rawan.runtime.dependencies import LocaleDep, TransactionDep
 
@@ -47,12 +48,8 @@ async def submit_restaurant_application(
 
 
 @router.get("/me")
-async def get_own_restaurant(
-    transaction: TransactionDep, user: CurrentUser
-) -> OwnRestaurantPublic | None:
-    """Return null if the user has not applied."""
-    restaurant = await service.find_own_restaurant(transaction, user.id)
-    return None if restaurant is None else service.build_own_restaurant_public(restaurant)
+async def get_vendor_account(transaction: TransactionDep, user: CurrentUser) -> VendorAccountPublic:
+    return await service.load_vendor_account(transaction, user)
 
 
 @router.put("/me")

@@ -54,6 +54,10 @@ class OwnRestaurantPublic(Schema):
     applied_at: datetime
 
 
+class VendorAccountPublic(Schema):
+    restaurant: OwnRestaurantPublic | None = Field(description="null if the user has not applied")
+
+
 class RestaurantSort(StrEnum):
     NEAREST = "nearest"
     LOWEST_FEE = "lowest_fee"

@@ -15,7 +15,7 @@ from rawan.photos.service import replace_attached_photos
 from rawan.photos.urls import build_photo_url
 from rawan.restaurants.errors import RestaurantExistsError, RestaurantNotApprovedError
 from rawan.restaurants.models import Restaurant, RestaurantStatus
-from rawan.restaurants.schemas import OwnRestaurantPublic, RestaurantUpdate
+from rawan.restaurants.schemas import OwnRestaurantPublic, RestaurantUpdate, VendorAccountPublic
 from rawan.restaurants.search import build_name_key
 from rawan.runtime.transaction import Transaction
 
@@ -39,6 +39,13 @@ async def get_own_restaurant(
     if restaurant is None:
         raise NotFoundError(f"user {owner_id} has no restaurant")
     return restaurant
+
+
+async def load_vendor_account(transaction: Transaction, user: User) -> VendorAccountPublic:
+    restaurant = await find_own_restaurant(transaction, user.id)
+    return VendorAccountPublic(
+        restaurant=None if restaurant is None else build_own_restaurant_public(restaurant)
+    )
 
 
 async def submit_application(

@@ -26,7 +26,7 @@ async def post_application(user, **overrides):
 
 
 async def get_own_restaurant(vendor):
-    return get_json(await vendor.get("/restaurants/me"))
+    return get_json(await vendor.get("/restaurants/me"))["restaurant"]
 
 
 async def update_restaurant(vendor, **changes):
