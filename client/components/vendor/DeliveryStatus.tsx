@@ -1,0 +1,75 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { OrderPublic, Place } from "@/api/generated";
+import { JobChatButton } from "@/components/chat/JobChatButton";
+import { DriverCard } from "@/components/jobs/DriverCard";
+import { Button } from "@/components/ui/Button";
+import { Divider } from "@/components/ui/Divider";
+import { IconButton } from "@/components/ui/IconButton";
+import { Column, Row } from "@/components/ui/Layout";
+import { ListRow } from "@/components/ui/ListRow";
+import { Notice } from "@/components/ui/Notice";
+import { useFormatter } from "@/hooks/useFormatter";
+import { useLinks } from "@/hooks/useLinks";
+import { useSecondsUntil } from "@/hooks/useServerClock";
+
+/** Who delivers an order: the restaurant, a courier, or nobody yet. */
+export function DeliveryStatus({ order }: { order: OrderPublic }): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatRupees } = useFormatter();
+  const { address, courier, courierSearchAt } = order;
+
+  if (order.isVendorDelivery) return address && <DeliveryAddress order={order} address={address} />;
+  if (!courier) {
+    return courierSearchAt ? <CourierSearchNotice searchAt={courierSearchAt} expiresAt={order.expiresAt} /> : null;
+  }
+  return (
+    <>
+      <Divider />
+      <DriverCard driver={courier} trailing={<CallButton label={t("vendor.courier.call")} phone={courier.phone} />} />
+<Notice tone="success" icon="bicycle" message={order.status === "on_the_way" ? t("vendor.courier.delivering") : t("vendor.courier.coming", { amount: formatRupees(order.vendorAmount) })} />
+    </>
+  );
+}
+
+function DeliveryAddress({ order, address }: { order: OrderPublic; address: Place }): ReactElement {
+  const { t } = useTranslation();
+  const { joinParts } = useFormatter();
+  const { openDirections } = useLinks();
+  return (
+    <Column>
+      <Divider />
+      <ListRow icon="location" title={t("vendor.order.youDeliver")} subtitle={joinParts(address.label, address.note)} />
+      {order.status !== "placed" && (
+        <Row gap="sm">
+          <Button flex variant="secondary" size="compact" icon="navigate" label={t("vendor.order.navigate")} onPress={() => openDirections(address)} />
+          <JobChatButton variant="icon" subject={{ type: "order", id: order.id }} />
+          <CallButton label={t("vendor.order.callCustomer")} phone={order.customer.phone} />
+        </Row>
+      )}
+    </Column>
+  );
+}
+
+interface CourierSearchNoticeProps {
+  searchAt: string;
+  expiresAt: string | null;
+}
+
+function CourierSearchNotice({ searchAt, expiresAt }: CourierSearchNoticeProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatTime } = useFormatter();
+  const isSearching = useSecondsUntil(searchAt) === 0;
+  if (expiresAt) {
+    return <Notice icon="bicycle" message={t("vendor.courier.deadline", { time: formatTime(expiresAt) })} />;
+  }
+  const message = isSearching ? t("vendor.courier.searching") : t("vendor.courier.scheduled", { time: formatTime(searchAt) });
+  return <Notice tone="neutral" icon="bicycle" message={message} />;
+}
+
+function CallButton({ label, phone }: { label: string; phone: string | null }): ReactElement | null {
+  const { openDialer } = useLinks();
+  if (!phone) return null;
+  return <IconButton variant="tinted" icon="call" label={label} onPress={() => openDialer(phone)} />;
+}
