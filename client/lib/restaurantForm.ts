@@ -14,12 +14,30 @@ export interface RestaurantFormValues {
 }
 
 export function buildApplicationValues(ownerPhone: string): RestaurantFormValues {
-  return { photoId: null, name: "", phone: ownerPhone, location: null, landmark: "", deliveryFee: "", minOrder: "", deliveryRadiusKm: DEFAULT_DELIVERY_RADIUS_KM };
+  return {
+    photoId: null,
+    name: "",
+    phone: ownerPhone,
+    location: null,
+    landmark: "",
+    deliveryFee: "",
+    minOrder: "",
+    deliveryRadiusKm: DEFAULT_DELIVERY_RADIUS_KM,
+  };
 }
 
 export function buildRestaurantValues(restaurant: OwnRestaurantPublic): RestaurantFormValues {
   const { photoId, name, phone, location, deliveryFee, minOrder, deliveryRadiusKm } = restaurant;
-  return { photoId, name, phone, location, landmark: location.note ?? "", deliveryFee: String(deliveryFee), minOrder: String(minOrder), deliveryRadiusKm };
+  return {
+    photoId,
+    name,
+    phone,
+    location,
+    landmark: location.note ?? "",
+    deliveryFee: String(deliveryFee),
+    minOrder: String(minOrder),
+    deliveryRadiusKm,
+  };
 }
 
 export function buildRestaurantUpdate(values: RestaurantFormValues): RestaurantUpdate {

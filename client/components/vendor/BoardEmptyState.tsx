@@ -8,7 +8,11 @@ import { useIsOnline } from "@/hooks/useConnection";
 import { useOwnRestaurant, useSetRestaurantOpen } from "@/hooks/vendor/useOwnRestaurant";
 import type { BoardStage } from "@/lib/orderBoard";
 
-const STAGE_ILLUSTRATIONS: Record<BoardStage, IllustrationName> = { new: "bell", cooking: "cooking", ready: "scooter" };
+const STAGE_ILLUSTRATIONS: Record<BoardStage, IllustrationName> = {
+  new: "bell",
+  cooking: "cooking",
+  ready: "scooter",
+};
 
 export function BoardEmptyState({ stage }: { stage: BoardStage }): ReactElement {
   const { t } = useTranslation();
@@ -23,9 +27,20 @@ export function BoardEmptyState({ stage }: { stage: BoardStage }): ReactElement 
         illustration="shop"
         title={t("vendor.board.closedTitle")}
         message={t("vendor.board.closedMessage")}
-        action={{ label: t("vendor.board.openNow"), disabled: !isOnline, isLoading: setOpen.isPending, onPress: () => setOpen.mutate(true) }}
+        action={{
+          label: t("vendor.board.openNow"),
+          disabled: !isOnline,
+          isLoading: setOpen.isPending,
+          onPress: () => setOpen.mutate(true),
+        }}
       />
     );
   }
-  return <StateView illustration={STAGE_ILLUSTRATIONS[stage]} title={t(`vendor.stages.${stage}.emptyTitle`)} message={t(`vendor.stages.${stage}.emptyMessage`)} />;
+  return (
+    <StateView
+      illustration={STAGE_ILLUSTRATIONS[stage]}
+      title={t(`vendor.stages.${stage}.emptyTitle`)}
+      message={t(`vendor.stages.${stage}.emptyMessage`)}
+    />
+  );
 }

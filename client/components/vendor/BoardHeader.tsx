@@ -22,10 +22,16 @@ export function BoardHeader(): ReactElement {
       title={restaurant.name}
       subtitle={joinParts(
         t(restaurant.isOpen ? "vendor.board.open" : "vendor.board.closed"),
-        sales && t("vendor.board.sales", { amount: formatRupees(sales.amount), count: sales.orderCount }),
+        sales &&
+          t("vendor.board.sales", { amount: formatRupees(sales.amount), count: sales.orderCount }),
       )}
       action={
-        <Toggle label={t("vendor.board.openToggle")} value={restaurant.isOpen} disabled={!isOnline || setOpen.isPending} onChange={setOpen.mutate} />
+        <Toggle
+          label={t("vendor.board.openToggle")}
+          value={restaurant.isOpen}
+          disabled={!isOnline || setOpen.isPending}
+          onChange={setOpen.mutate}
+        />
       }
     />
   );

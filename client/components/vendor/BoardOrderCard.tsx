@@ -26,7 +26,11 @@ export function BoardOrderCard({ order, onUpdated }: OrderButtonsProps): ReactEl
           <OrderTimeBadge order={order} />
         </Row>
         <AppText variant="small" color="textSecondary">
-          {joinParts(order.customer.name, formatTime(order.createdAt), order.trip && formatDistance(order.trip.distanceKm))}
+          {joinParts(
+            order.customer.name,
+            formatTime(order.createdAt),
+            order.trip && formatDistance(order.trip.distanceKm),
+          )}
         </AppText>
       </Column>
       <OrderLines lines={order.lines} />

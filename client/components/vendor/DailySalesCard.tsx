@@ -13,9 +13,15 @@ export function DailySalesCard({ sales }: { sales: DailySalesPublic }): ReactEle
   const { formatRupees } = useFormatter();
   return (
     <BrandGradient accessible style={styles.card}>
-      <AppText variant="smallLabel" color="onBrand">{t("vendor.sales.title")}</AppText>
-      <AppText variant="amount" color="onBrand" numberOfLines={1} adjustsFontSizeToFit>{formatRupees(sales.amount)}</AppText>
-      <AppText variant="small" color="onBrand">{t("vendor.sales.orderCount", { count: sales.orderCount })}</AppText>
+      <AppText variant="smallLabel" color="onBrand">
+        {t("vendor.sales.title")}
+      </AppText>
+      <AppText variant="amount" color="onBrand" numberOfLines={1} adjustsFontSizeToFit>
+        {formatRupees(sales.amount)}
+      </AppText>
+      <AppText variant="small" color="onBrand">
+        {t("vendor.sales.orderCount", { count: sales.orderCount })}
+      </AppText>
     </BrandGradient>
   );
 }

@@ -11,7 +11,10 @@ interface DeleteMenuItemButtonProps {
   onDeleted: () => void;
 }
 
-export function DeleteMenuItemButton({ itemId, onDeleted }: DeleteMenuItemButtonProps): ReactElement {
+export function DeleteMenuItemButton({
+  itemId,
+  onDeleted,
+}: DeleteMenuItemButtonProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const deletion = useDeleteMenuItem();
@@ -25,5 +28,12 @@ export function DeleteMenuItemButton({ itemId, onDeleted }: DeleteMenuItemButton
     if (isConfirmed) deletion.mutate(itemId, { onSuccess: onDeleted });
   }
 
-  return <IconButton icon="trash-outline" label={t("vendor.item.delete")} disabled={!isOnline || deletion.isPending} onPress={confirmDeletion} />;
+  return (
+    <IconButton
+      icon="trash-outline"
+      label={t("vendor.item.delete")}
+      disabled={!isOnline || deletion.isPending}
+      onPress={confirmDeletion}
+    />
+  );
 }

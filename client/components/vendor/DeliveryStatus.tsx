@@ -22,13 +22,26 @@ export function DeliveryStatus({ order }: { order: OrderPublic }): ReactElement 
 
   if (order.isVendorDelivery) return address && <DeliveryAddress order={order} address={address} />;
   if (!courier) {
-    return courierSearchAt ? <CourierSearchNotice searchAt={courierSearchAt} expiresAt={order.expiresAt} /> : null;
+    return courierSearchAt ? (
+      <CourierSearchNotice searchAt={courierSearchAt} expiresAt={order.expiresAt} />
+    ) : null;
   }
   return (
     <>
       <Divider />
-      <DriverCard driver={courier} trailing={<CallButton label={t("vendor.courier.call")} phone={courier.phone} />} />
-<Notice tone="success" icon="bicycle" message={order.status === "on_the_way" ? t("vendor.courier.delivering") : t("vendor.courier.coming", { amount: formatRupees(order.vendorAmount) })} />
+      <DriverCard
+        driver={courier}
+        trailing={<CallButton label={t("vendor.courier.call")} phone={courier.phone} />}
+      />
+      <Notice
+        tone="success"
+        icon="bicycle"
+        message={
+          order.status === "on_the_way"
+            ? t("vendor.courier.delivering")
+            : t("vendor.courier.coming", { amount: formatRupees(order.vendorAmount) })
+        }
+      />
     </>
   );
 }
@@ -40,10 +53,21 @@ function DeliveryAddress({ order, address }: { order: OrderPublic; address: Plac
   return (
     <Column>
       <Divider />
-      <ListRow icon="location" title={t("vendor.order.youDeliver")} subtitle={joinParts(address.label, address.note)} />
+      <ListRow
+        icon="location"
+        title={t("vendor.order.youDeliver")}
+        subtitle={joinParts(address.label, address.note)}
+      />
       {order.status !== "placed" && (
         <Row gap="sm">
-          <Button flex variant="secondary" size="compact" icon="navigate" label={t("vendor.order.navigate")} onPress={() => openDirections(address)} />
+          <Button
+            flex
+            variant="secondary"
+            size="compact"
+            icon="navigate"
+            label={t("vendor.order.navigate")}
+            onPress={() => openDirections(address)}
+          />
           <JobChatButton variant="icon" subject={{ type: "order", id: order.id }} />
           <CallButton label={t("vendor.order.callCustomer")} phone={order.customer.phone} />
         </Row>
@@ -62,14 +86,29 @@ function CourierSearchNotice({ searchAt, expiresAt }: CourierSearchNoticeProps):
   const { formatTime } = useFormatter();
   const isSearching = useSecondsUntil(searchAt) === 0;
   if (expiresAt) {
-    return <Notice icon="bicycle" message={t("vendor.courier.deadline", { time: formatTime(expiresAt) })} />;
+    return (
+      <Notice
+        icon="bicycle"
+        message={t("vendor.courier.deadline", { time: formatTime(expiresAt) })}
+      />
+    );
   }
-  const message = isSearching ? t("vendor.courier.searching") : t("vendor.courier.scheduled", { time: formatTime(searchAt) });
+  const message = isSearching
+    ? t("vendor.courier.searching")
+    : t("vendor.courier.scheduled", { time: formatTime(searchAt) });
   return <Notice tone="neutral" icon="bicycle" message={message} />;
 }
 
-function CallButton({ label, phone }: { label: string; phone: string | null }): ReactElement | null {
+function CallButton({
+  label,
+  phone,
+}: {
+  label: string;
+  phone: string | null;
+}): ReactElement | null {
   const { openDialer } = useLinks();
   if (!phone) return null;
-  return <IconButton variant="tinted" icon="call" label={label} onPress={() => openDialer(phone)} />;
+  return (
+    <IconButton variant="tinted" icon="call" label={label} onPress={() => openDialer(phone)} />
+  );
 }

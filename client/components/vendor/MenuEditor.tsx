@@ -18,13 +18,20 @@ export function MenuEditor(): ReactElement {
   const menu = useOwnMenu();
   const refreshControl = useRefreshControl(menu.refetch);
   const [searchText, setSearchText] = useState("");
-  const rows = useMemo(() => buildMenuEditorRows(menu.data ?? [], searchText), [menu.data, searchText]);
+  const rows = useMemo(
+    () => buildMenuEditorRows(menu.data ?? [], searchText),
+    [menu.data, searchText],
+  );
 
   return (
     <>
       {menu.data?.length !== 0 && (
         <View style={styles.search}>
-          <SearchField placeholder={t("vendor.menu.search")} value={searchText} onChangeText={setSearchText} />
+          <SearchField
+            placeholder={t("vendor.menu.search")}
+            value={searchText}
+            onChangeText={setSearchText}
+          />
         </View>
       )}
       {rows.length > 0 ? (
@@ -32,7 +39,13 @@ export function MenuEditor(): ReactElement {
           data={rows}
           keyExtractor={(row) => (typeof row === "string" ? row : row.id)}
           getItemType={(row) => typeof row}
-          renderItem={({ item: row }) => (typeof row === "string" ? <EditableCategoryRow category={row} /> : <EditableItemRow item={row} />)}
+          renderItem={({ item: row }) =>
+            typeof row === "string" ? (
+              <EditableCategoryRow category={row} />
+            ) : (
+              <EditableItemRow item={row} />
+            )
+          }
           refreshControl={refreshControl}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
@@ -41,7 +54,9 @@ export function MenuEditor(): ReactElement {
         />
       ) : (
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fallback}>
-          <QueryView query={menu}>{(items) => <MenuEmptyState hasItems={items.length > 0} />}</QueryView>
+          <QueryView query={menu}>
+            {(items) => <MenuEmptyState hasItems={items.length > 0} />}
+          </QueryView>
         </ScrollView>
       )}
     </>
@@ -52,14 +67,24 @@ function MenuEmptyState({ hasItems }: { hasItems: boolean }): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   if (hasItems) {
-    return <StateView illustration="search" title={t("vendor.menu.noMatchTitle")} message={t("vendor.menu.noMatchMessage")} />;
+    return (
+      <StateView
+        illustration="search"
+        title={t("vendor.menu.noMatchTitle")}
+        message={t("vendor.menu.noMatchMessage")}
+      />
+    );
   }
   return (
     <StateView
       illustration="food"
       title={t("vendor.menu.emptyTitle")}
       message={t("vendor.menu.emptyMessage")}
-      action={{ icon: "add", label: t("vendor.menu.addFirst"), onPress: () => navigate("EditMenuItem", {}) }}
+      action={{
+        icon: "add",
+        label: t("vendor.menu.addFirst"),
+        onPress: () => navigate("EditMenuItem", {}),
+      }}
     />
   );
 }

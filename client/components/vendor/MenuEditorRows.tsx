@@ -33,8 +33,15 @@ export function EditableCategoryRow({ category }: { category: string }): ReactEl
 
   return (
     <Row style={styles.category}>
-      <AppText role="heading" variant="heading" flex>{category}</AppText>
-      <IconButton icon="create-outline" label={t("vendor.category.rename", { category })} disabled={!isOnline} onPress={promptForName} />
+      <AppText role="heading" variant="heading" flex>
+        {category}
+      </AppText>
+      <IconButton
+        icon="create-outline"
+        label={t("vendor.category.rename", { category })}
+        disabled={!isOnline}
+        onPress={promptForName}
+      />
     </Row>
   );
 }
@@ -47,11 +54,21 @@ export function EditableItemRow({ item }: { item: MenuItemPublic }): ReactElemen
   const setAvailability = useSetItemAvailability();
   return (
     <Row>
-      <AppPressable accessibilityHint={t("vendor.item.edit")} onPress={() => navigate("EditMenuItem", { item })} style={styles.item}>
+      <AppPressable
+        accessibilityHint={t("vendor.item.edit")}
+        onPress={() => navigate("EditMenuItem", { item })}
+        style={styles.item}
+      >
         <Row>
-          <Photo url={item.photoUrl} placeholder="food" style={[styles.photo, !item.available && styles.unavailable]} />
+          <Photo
+            url={item.photoUrl}
+            placeholder="food"
+            style={[styles.photo, !item.available && styles.unavailable]}
+          />
           <Column flex>
-            <AppText variant="label" numberOfLines={2}>{item.name}</AppText>
+            <AppText variant="label" numberOfLines={2}>
+              {item.name}
+            </AppText>
             <AppText variant="small" color="textSecondary">
               {joinParts(formatRupees(item.price), !item.available && t("vendor.menu.soldOut"))}
             </AppText>

@@ -11,11 +11,21 @@ interface OptionChipsProps<Value> {
   formatLabel?: (value: Value) => string;
 }
 
-export function OptionChips<Value extends string | number>({ options, value, onChange, formatLabel = String }: OptionChipsProps<Value>): ReactElement {
+export function OptionChips<Value extends string | number>({
+  options,
+  value,
+  onChange,
+  formatLabel = String,
+}: OptionChipsProps<Value>): ReactElement {
   return (
     <Row wrap gap="sm" style={styles.row}>
       {options.map((option) => (
-        <Chip key={option} label={formatLabel(option)} isSelected={option === value} onPress={() => onChange(option)} />
+        <Chip
+          key={option}
+          label={formatLabel(option)}
+          isSelected={option === value}
+          onPress={() => onChange(option)}
+        />
       ))}
     </Row>
   );

@@ -21,14 +21,24 @@ export function OrderButtons({ order, onUpdated }: OrderButtonsProps): ReactElem
   const canSelfDeliver = !isVendorDelivery && !order.courier;
 
   function getStepProps(step: OrderStep): ButtonProps {
-    return { label: t(`vendor.steps.${step}`), disabled, isLoading: pendingStep === step, onPress: () => runStep(step) };
+    return {
+      label: t(`vendor.steps.${step}`),
+      disabled,
+      isLoading: pendingStep === step,
+      onPress: () => runStep(step),
+    };
   }
 
   if (status === "on_the_way" && !isVendorDelivery) return null;
   if (status === "placed") {
     return (
       <Row gap="sm">
-        <Button variant="dangerOutline" label={t("vendor.reject.action")} disabled={disabled} onPress={() => endOrder("reject")} />
+        <Button
+          variant="dangerOutline"
+          label={t("vendor.reject.action")}
+          disabled={disabled}
+          onPress={() => endOrder("reject")}
+        />
         <Button flex {...getStepProps("accept")} />
       </Row>
     );
@@ -45,8 +55,16 @@ export function OrderButtons({ order, onUpdated }: OrderButtonsProps): ReactElem
       {status === "ready" && isVendorDelivery && <Button {...getStepProps("pickUp")} />}
       {status === "on_the_way" && <Button {...getStepProps("deliver")} />}
       <Row wrap gap="xs" justify={canSelfDeliver ? "space-between" : "center"}>
-        <Button variant="dangerLink" size="compact" label={t("vendor.cancel.confirm")} disabled={disabled} onPress={() => endOrder("cancel")} />
-        {canSelfDeliver && <Button variant="link" size="compact" {...getStepProps("selfDeliver")} />}
+        <Button
+          variant="dangerLink"
+          size="compact"
+          label={t("vendor.cancel.confirm")}
+          disabled={disabled}
+          onPress={() => endOrder("cancel")}
+        />
+        {canSelfDeliver && (
+          <Button variant="link" size="compact" {...getStepProps("selfDeliver")} />
+        )}
       </Row>
     </Column>
   );

@@ -20,11 +20,17 @@ export function OrderHistoryRow({ order }: { order: OrderSummaryPublic }): React
       <Row style={styles.row}>
         <Column flex>
           <AppText variant="label">{t("vendor.order.title", { number: order.number })}</AppText>
-          <AppText variant="small" numberOfLines={1}>{joinParts(...order.lines.map((line) => line.name))}</AppText>
-          <AppText variant="caption" color="textSecondary">{formatDateTime(order.endedAt)}</AppText>
+          <AppText variant="small" numberOfLines={1}>
+            {joinParts(...order.lines.map((line) => line.name))}
+          </AppText>
+          <AppText variant="caption" color="textSecondary">
+            {formatDateTime(order.endedAt)}
+          </AppText>
         </Column>
         <Column gap="xs" align="flex-end">
-          {order.status === "delivered" && <AppText variant="label">{formatRupees(order.vendorAmount)}</AppText>}
+          {order.status === "delivered" && (
+            <AppText variant="label">{formatRupees(order.vendorAmount)}</AppText>
+          )}
           <JobStatusBadge status={order.status} />
         </Column>
       </Row>

@@ -24,8 +24,17 @@ export function OrderTimeBadge({ order }: { order: OrderPublic }): ReactElement 
 function AnswerCountdown({ deadline }: { deadline: string }): ReactElement {
   const { t } = useTranslation();
   const seconds = useSecondsUntil(deadline);
-  const label = seconds > 0 ? t("vendor.order.timeLeft", { time: formatCountdown(seconds) }) : t("vendor.order.expired");
-  return <Badge icon="time" tone={seconds < URGENT_THRESHOLD_SECONDS ? "danger" : "warning"} label={label} />;
+  const label =
+    seconds > 0
+      ? t("vendor.order.timeLeft", { time: formatCountdown(seconds) })
+      : t("vendor.order.expired");
+  return (
+    <Badge
+      icon="time"
+      tone={seconds < URGENT_THRESHOLD_SECONDS ? "danger" : "warning"}
+      label={label}
+    />
+  );
 }
 
 function PreparationCountdown({ deadline }: { deadline: string }): ReactElement {

@@ -28,12 +28,41 @@ export function RestaurantFields({ control, photoUrl }: RestaurantFieldsProps): 
   return (
     <>
       <RestaurantPhotoField control={control} photoUrl={photoUrl} />
-      <FormTextField control={control} name="name" isRequired label={t("vendor.restaurant.name")} autoCapitalize="words" />
-      <FormTextField control={control} name="phone" isRequired isLeftToRight inputMode="tel" label={t("vendor.restaurant.phone")} hint={t("vendor.restaurant.phoneHint")} />
+      <FormTextField
+        control={control}
+        name="name"
+        isRequired
+        label={t("vendor.restaurant.name")}
+        autoCapitalize="words"
+      />
+      <FormTextField
+        control={control}
+        name="phone"
+        isRequired
+        isLeftToRight
+        inputMode="tel"
+        label={t("vendor.restaurant.phone")}
+        hint={t("vendor.restaurant.phoneHint")}
+      />
       <LocationField control={control} />
-      <FormTextField control={control} name="landmark" maxLength={MAX_NOTE_LENGTH} label={t("places.landmark")} placeholder={t("places.landmarkPlaceholder")} />
+      <FormTextField
+        control={control}
+        name="landmark"
+        maxLength={MAX_NOTE_LENGTH}
+        label={t("places.landmark")}
+        placeholder={t("places.landmarkPlaceholder")}
+      />
       {(["deliveryFee", "minOrder"] as const).map((name) => (
-        <FormTextField key={name} control={control} name={name} isRequired inputMode="numeric" label={t(`vendor.restaurant.${name}`)} placeholder={t("vendor.amountPlaceholder")} hint={t(`vendor.restaurant.${name}Hint`)} />
+        <FormTextField
+          key={name}
+          control={control}
+          name={name}
+          isRequired
+          inputMode="numeric"
+          label={t(`vendor.restaurant.${name}`)}
+          placeholder={t("vendor.amountPlaceholder")}
+          hint={t(`vendor.restaurant.${name}Hint`)}
+        />
       ))}
       <RadiusField control={control} />
     </>
@@ -42,10 +71,23 @@ export function RestaurantFields({ control, photoUrl }: RestaurantFieldsProps): 
 
 function RestaurantPhotoField({ control, photoUrl }: RestaurantFieldsProps): ReactElement {
   const { t } = useTranslation();
-  const { field, fieldState } = useController({ control, name: "photoId", rules: { required: t("vendor.restaurant.photoRequired") } });
+  const { field, fieldState } = useController({
+    control,
+    name: "photoId",
+    rules: { required: t("vendor.restaurant.photoRequired") },
+  });
   return (
-    <Field label={t("vendor.restaurant.photo")} hint={t("vendor.restaurant.photoHint")} error={fieldState.error?.message}>
-      <PhotoField purpose="restaurant" label={t("photos.add")} photoUrl={photoUrl} onUploaded={(photo) => field.onChange(photo.id)} />
+    <Field
+      label={t("vendor.restaurant.photo")}
+      hint={t("vendor.restaurant.photoHint")}
+      error={fieldState.error?.message}
+    >
+      <PhotoField
+        purpose="restaurant"
+        label={t("photos.add")}
+        photoUrl={photoUrl}
+        onUploaded={(photo) => field.onChange(photo.id)}
+      />
     </Field>
   );
 }
@@ -53,17 +95,28 @@ function RestaurantPhotoField({ control, photoUrl }: RestaurantFieldsProps): Rea
 function LocationField({ control }: ControlProps): ReactElement {
   const { t } = useTranslation();
   const pickPlace = usePlacePicker();
-  const { field, fieldState } = useController({ control, name: "location", rules: { required: t("common.errors.required") } });
+  const { field, fieldState } = useController({
+    control,
+    name: "location",
+    rules: { required: t("common.errors.required") },
+  });
 
   async function changeLocation(): Promise<void> {
-    const place = await pickPlace({ titleKey: "vendor.restaurant.address", origin: field.value ?? undefined });
+    const place = await pickPlace({
+      titleKey: "vendor.restaurant.address",
+      origin: field.value ?? undefined,
+    });
     if (place) field.onChange(place);
   }
 
   return (
     <Field label={t("vendor.restaurant.address")} error={fieldState.error?.message}>
       <RowGroup>
-        <ListRow icon="location" title={field.value?.label ?? t("vendor.restaurant.chooseAddress")} onPress={changeLocation} />
+        <ListRow
+          icon="location"
+          title={field.value?.label ?? t("vendor.restaurant.chooseAddress")}
+          onPress={changeLocation}
+        />
       </RowGroup>
     </Field>
   );
@@ -74,10 +127,17 @@ function RadiusField({ control }: ControlProps): ReactElement {
   const { formatDistance } = useFormatter();
   const { field } = useController({ control, name: "deliveryRadiusKm" });
   // The API accepts any whole radius, so the saved one may not be among the options.
-  const options = [...new Set([...RADIUS_OPTIONS_KM, field.value])].sort((first, second) => first - second);
+  const options = [...new Set([...RADIUS_OPTIONS_KM, field.value])].sort(
+    (first, second) => first - second,
+  );
   return (
     <Field label={t("vendor.restaurant.radius")} hint={t("vendor.restaurant.radiusHint")}>
-      <OptionChips options={options} value={field.value} onChange={field.onChange} formatLabel={formatDistance} />
+      <OptionChips
+        options={options}
+        value={field.value}
+        onChange={field.onChange}
+        formatLabel={formatDistance}
+      />
     </Field>
   );
 }

@@ -14,7 +14,11 @@ import { ValueRow } from "@/components/ui/ValueRow";
 import { useFormatter } from "@/hooks/useFormatter";
 import { formatPhone } from "@/lib/format";
 
-export function RestaurantSummaryCard({ restaurant }: { restaurant: OwnRestaurantPublic }): ReactElement {
+export function RestaurantSummaryCard({
+  restaurant,
+}: {
+  restaurant: OwnRestaurantPublic;
+}): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { formatDistance, formatRupees } = useFormatter();
@@ -23,16 +27,34 @@ export function RestaurantSummaryCard({ restaurant }: { restaurant: OwnRestauran
       <Row>
         <Photo url={restaurant.photoUrl} placeholder="food" style={styles.photo} />
         <Column flex>
-          <AppText variant="heading" numberOfLines={2}>{restaurant.name}</AppText>
-          <AppText variant="small" color="textSecondary" numberOfLines={2}>{restaurant.location.label}</AppText>
+          <AppText variant="heading" numberOfLines={2}>
+            {restaurant.name}
+          </AppText>
+          <AppText variant="small" color="textSecondary" numberOfLines={2}>
+            {restaurant.location.label}
+          </AppText>
         </Column>
-        <IconButton variant="tinted" icon="create-outline" label={t("vendor.restaurant.edit")} onPress={() => navigate("EditRestaurant", { restaurant })} />
+        <IconButton
+          variant="tinted"
+          icon="create-outline"
+          label={t("vendor.restaurant.edit")}
+          onPress={() => navigate("EditRestaurant", { restaurant })}
+        />
       </Row>
       <Divider />
       <Column gap="sm">
-        <ValueRow label={t("vendor.restaurant.deliveryFee")} value={formatRupees(restaurant.deliveryFee)} />
-        <ValueRow label={t("vendor.restaurant.minOrder")} value={formatRupees(restaurant.minOrder)} />
-        <ValueRow label={t("vendor.restaurant.radius")} value={formatDistance(restaurant.deliveryRadiusKm)} />
+        <ValueRow
+          label={t("vendor.restaurant.deliveryFee")}
+          value={formatRupees(restaurant.deliveryFee)}
+        />
+        <ValueRow
+          label={t("vendor.restaurant.minOrder")}
+          value={formatRupees(restaurant.minOrder)}
+        />
+        <ValueRow
+          label={t("vendor.restaurant.radius")}
+          value={formatDistance(restaurant.deliveryRadiusKm)}
+        />
         <ValueRow label={t("vendor.restaurant.phone")} value={formatPhone(restaurant.phone)} />
       </Column>
     </Card>

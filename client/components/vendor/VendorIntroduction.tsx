@@ -15,10 +15,19 @@ export function VendorIntroduction(): ReactElement {
   const { t } = useTranslation();
   return (
     <>
-      <StateView illustration="cooking" title={t("vendor.introduction.title")} message={t("vendor.introduction.message")} />
+      <StateView
+        illustration="cooking"
+        title={t("vendor.introduction.title")}
+        message={t("vendor.introduction.message")}
+      />
       <RowGroup>
         {BENEFITS.map(({ name, icon }) => (
-          <ListRow key={name} icon={icon} title={t(`vendor.introduction.${name}.title`)} subtitle={t(`vendor.introduction.${name}.subtitle`)} />
+          <ListRow
+            key={name}
+            icon={icon}
+            title={t(`vendor.introduction.${name}.title`)}
+            subtitle={t(`vendor.introduction.${name}.subtitle`)}
+          />
         ))}
       </RowGroup>
     </>

@@ -22,7 +22,12 @@ function PreparationTimeForm({ onSubmit }: { onSubmit: (minutes: number) => void
   return (
     <>
       <SheetHeading title={t("vendor.accept.title")} message={t("vendor.accept.message")} />
-      <OptionChips options={PREPARATION_OPTIONS_MIN} value={minutes} onChange={setMinutes} formatLabel={formatDuration} />
+      <OptionChips
+        options={PREPARATION_OPTIONS_MIN}
+        value={minutes}
+        onChange={setMinutes}
+        formatLabel={formatDuration}
+      />
       <Button label={t("vendor.accept.confirm")} onPress={() => onSubmit(minutes)} />
     </>
   );

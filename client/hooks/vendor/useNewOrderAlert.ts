@@ -15,7 +15,10 @@ export function useNewOrderAlert(): void {
   const mode = useAppMode();
   const openTarget = useNotificationNavigation();
   const newOrders = useNewOrders();
-  const deadline = Math.max(0, ...newOrders.map((order) => new Date(order.expiresAt ?? 0).getTime()));
+  const deadline = Math.max(
+    0,
+    ...newOrders.map((order) => new Date(order.expiresAt ?? 0).getTime()),
+  );
   const [expiredDeadline, setExpiredDeadline] = useState(0);
 
   // Other modes have no Orders tab, and an order found by a refetch brings no notification.

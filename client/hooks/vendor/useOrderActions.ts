@@ -1,7 +1,17 @@
 import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 
-import { acceptOrder, cancelOrder, deliverOrder, markOrderReady, type OrderPublic, pickUpOrder, rejectOrder, selfDeliverOrder, startPreparingOrder } from "@/api/generated";
+import {
+  acceptOrder,
+  cancelOrder,
+  deliverOrder,
+  markOrderReady,
+  type OrderPublic,
+  pickUpOrder,
+  rejectOrder,
+  selfDeliverOrder,
+  startPreparingOrder,
+} from "@/api/generated";
 import { invalidateTags } from "@/api/queryClient";
 import { confirmAction } from "@/components/ui/sheets/confirmAction";
 import { promptForText } from "@/components/ui/sheets/promptForText";
@@ -36,7 +46,10 @@ interface OrderActions {
   endOrder: (action: keyof typeof END_REQUESTS) => Promise<boolean>;
 }
 
-export function useOrderActions(order: OrderPublic, onUpdated: (order: OrderPublic) => void): OrderActions {
+export function useOrderActions(
+  order: OrderPublic,
+  onUpdated: (order: OrderPublic) => void,
+): OrderActions {
   const { t } = useTranslation();
   const { formatRupees } = useFormatter();
   const { attention } = useServices();
@@ -50,7 +63,9 @@ export function useOrderActions(order: OrderPublic, onUpdated: (order: OrderPubl
 
   const mutation = useMutation({
     mutationFn: ({ step, preparationMin }: StepVariables) =>
-      step === "accept" ? acceptOrder({ path, body: { preparationMin } }) : STEP_REQUESTS[step]({ path }),
+      step === "accept"
+        ? acceptOrder({ path, body: { preparationMin } })
+        : STEP_REQUESTS[step]({ path }),
     onSuccess: handleResponse,
     // The usual cause is a change to the order that the board has missed.
     onError: () => void invalidateTags("orders"),
@@ -85,9 +100,14 @@ export function useOrderActions(order: OrderPublic, onUpdated: (order: OrderPubl
       suggestions: reasons.map((reason) => t(`vendor.reasons.${reason}`)),
       submitLabel: t(`vendor.${action}.confirm`),
       variant: "danger",
-      onSubmit: async (reason) => handleResponse(await END_REQUESTS[action]({ path, body: { reason } })),
+      onSubmit: async (reason) =>
+        handleResponse(await END_REQUESTS[action]({ path, body: { reason } })),
     });
   }
 
-  return { pendingStep: mutation.isPending ? mutation.variables.step : undefined, runStep, endOrder };
+  return {
+    pendingStep: mutation.isPending ? mutation.variables.step : undefined,
+    runStep,
+    endOrder,
+  };
 }

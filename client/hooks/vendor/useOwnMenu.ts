@@ -1,7 +1,20 @@
-import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from "@tanstack/react-query";
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from "@tanstack/react-query";
 import { useState } from "react";
 
-import { createMenuItem, deleteMenuItem, type MenuItemPublic, type MenuItemUpdate, renameMenuCategory, setMenuItemAvailability, updateMenuItem } from "@/api/generated";
+import {
+  createMenuItem,
+  deleteMenuItem,
+  type MenuItemPublic,
+  type MenuItemUpdate,
+  renameMenuCategory,
+  setMenuItemAvailability,
+  updateMenuItem,
+} from "@/api/generated";
 import { getOwnMenuOptions, getOwnMenuQueryKey } from "@/api/generated/@tanstack/react-query.gen";
 import { queryClient } from "@/api/queryClient";
 import { PERSISTED_QUERY_OPTIONS } from "@/api/queryPersistence";
@@ -10,7 +23,11 @@ import { createClientId } from "@/lib/clientId";
 type AvailabilityChange = Pick<MenuItemPublic, "id" | "available">;
 
 export function useOwnMenu(): UseQueryResult<MenuItemPublic[]> {
-  return useQuery({ ...getOwnMenuOptions(), ...PERSISTED_QUERY_OPTIONS, select: (page) => page.items });
+  return useQuery({
+    ...getOwnMenuOptions(),
+    ...PERSISTED_QUERY_OPTIONS,
+    select: (page) => page.items,
+  });
 }
 
 /** Returns a function that updates the item `itemId`, or creates one. */
@@ -29,7 +46,8 @@ export function useSaveMenuItem(itemId?: string): (body: MenuItemUpdate) => Prom
 export function useDeleteMenuItem(): UseMutationResult<unknown, Error, string> {
   return useMutation({
     mutationFn: (itemId) => deleteMenuItem({ path: { item_id: itemId } }),
-    onSuccess: (_response, itemId) => updateCachedMenu((items) => items.filter((item) => item.id !== itemId)),
+    onSuccess: (_response, itemId) =>
+      updateCachedMenu((items) => items.filter((item) => item.id !== itemId)),
   });
 }
 
@@ -38,7 +56,8 @@ export function useSetItemAvailability(): UseMutationResult<unknown, Error, Avai
   return useMutation({
     // A scope serializes the requests, so the server ends with the value of the last tap.
     scope: { id: "menuItemAvailability" },
-    mutationFn: ({ id, available }) => setMenuItemAvailability({ path: { item_id: id }, body: { available } }),
+    mutationFn: ({ id, available }) =>
+      setMenuItemAvailability({ path: { item_id: id }, body: { available } }),
     onMutate: async (change) => {
       await queryClient.cancelQueries({ queryKey: getOwnMenuQueryKey() });
       updateCachedItem(change);
@@ -57,9 +76,14 @@ export async function renameCategory(category: string, newName: string): Promise
 }
 
 function updateCachedItem(changes: MenuItemPublic | AvailabilityChange): void {
-  updateCachedMenu((items) => items.map((item) => (item.id === changes.id ? { ...item, ...changes } : item)));
+  updateCachedMenu((items) =>
+    items.map((item) => (item.id === changes.id ? { ...item, ...changes } : item)),
+  );
 }
 
 function updateCachedMenu(updateItems: (items: MenuItemPublic[]) => MenuItemPublic[]): void {
-  queryClient.setQueryData(getOwnMenuOptions().queryKey, (menu) => menu && { ...menu, items: updateItems(menu.items) });
+  queryClient.setQueryData(
+    getOwnMenuOptions().queryKey,
+    (menu) => menu && { ...menu, items: updateItems(menu.items) },
+  );
 }

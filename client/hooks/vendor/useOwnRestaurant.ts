@@ -1,6 +1,17 @@
-import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from "@tanstack/react-query";
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from "@tanstack/react-query";
 
-import { type OwnRestaurantPublic, type RestaurantUpdate, setRestaurantOpen, submitRestaurantApplication, updateOwnRestaurant } from "@/api/generated";
+import {
+  type OwnRestaurantPublic,
+  type RestaurantUpdate,
+  setRestaurantOpen,
+  submitRestaurantApplication,
+  updateOwnRestaurant,
+} from "@/api/generated";
 import { getVendorAccountOptions } from "@/api/generated/@tanstack/react-query.gen";
 import { queryClient } from "@/api/queryClient";
 import { PERSISTED_QUERY_OPTIONS } from "@/api/queryPersistence";
@@ -11,7 +22,9 @@ export interface PollingOptions {
 }
 
 /** The user's restaurant in any status, or null if the user has not applied. */
-export function useOwnRestaurant(options?: PollingOptions): UseQueryResult<OwnRestaurantPublic | null> {
+export function useOwnRestaurant(
+  options?: PollingOptions,
+): UseQueryResult<OwnRestaurantPublic | null> {
   return useQuery({
     ...getVendorAccountOptions(),
     ...PERSISTED_QUERY_OPTIONS,

@@ -1,7 +1,14 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 
 import type { DailySalesPublic, OrderPublic, OrderSummaryPublic } from "@/api/generated";
-import { getDailySalesOptions, getDailySalesQueryKey, getOrderBoardOptions, getOrderOptions, listRestaurantOrdersInfiniteOptions, listRestaurantOrdersInfiniteQueryKey } from "@/api/generated/@tanstack/react-query.gen";
+import {
+  getDailySalesOptions,
+  getDailySalesQueryKey,
+  getOrderBoardOptions,
+  getOrderOptions,
+  listRestaurantOrdersInfiniteOptions,
+  listRestaurantOrdersInfiniteQueryKey,
+} from "@/api/generated/@tanstack/react-query.gen";
 import { storeOrder } from "@/api/jobCache";
 import { queryClient } from "@/api/queryClient";
 import { PERSISTED_QUERY_OPTIONS } from "@/api/queryPersistence";
@@ -56,6 +63,8 @@ function updateBoard(order: OrderPublic): void {
   );
   // A response in flight may predate `order` and would overwrite it.
   if (queryClient.isFetching({ queryKey })) {
-    void queryClient.cancelQueries({ queryKey }).then(() => queryClient.invalidateQueries({ queryKey }));
+    void queryClient
+      .cancelQueries({ queryKey })
+      .then(() => queryClient.invalidateQueries({ queryKey }));
   }
 }

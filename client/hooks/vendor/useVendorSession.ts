@@ -9,7 +9,10 @@ import { storeVendorOrder, useOrderBoard } from "@/hooks/vendor/useVendorOrders"
 export function useVendorSession(): void {
   const isVendor = useProfile().roles.includes("vendor");
   const isOpen = useOwnRestaurant({ enabled: isVendor }).data?.isOpen ?? false;
-  const polling = { enabled: isVendor, refetchInterval: isOpen && ACTIVE_JOB_REFETCH_INTERVAL_MS } as const;
+  const polling = {
+    enabled: isVendor,
+    refetchInterval: isOpen && ACTIVE_JOB_REFETCH_INTERVAL_MS,
+  } as const;
 
   useOrderBoard(polling);
   // The server closes a restaurant that misses orders, which is likeliest while events are lost.

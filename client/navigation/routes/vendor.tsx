@@ -11,9 +11,28 @@ import { VendorApplicationScreen } from "@/screens/vendor/VendorApplicationScree
 import { VendorOrderScreen } from "@/screens/vendor/VendorOrderScreen";
 
 export const vendorTabs: TabDefinition[] = [
-  { name: "OrderBoard", component: OrderBoardScreen, labelKey: "tabs.orders", icon: "receipt-outline", selectedIcon: "receipt", Badge: NewOrdersBadge },
-  { name: "MenuEditor", component: MenuEditorScreen, labelKey: "tabs.menu", icon: "restaurant-outline", selectedIcon: "restaurant" },
-  { name: "RestaurantProfile", component: RestaurantProfileScreen, labelKey: "tabs.restaurant", icon: "storefront-outline", selectedIcon: "storefront" },
+  {
+    name: "OrderBoard",
+    component: OrderBoardScreen,
+    labelKey: "tabs.orders",
+    icon: "receipt-outline",
+    selectedIcon: "receipt",
+    Badge: NewOrdersBadge,
+  },
+  {
+    name: "MenuEditor",
+    component: MenuEditorScreen,
+    labelKey: "tabs.menu",
+    icon: "restaurant-outline",
+    selectedIcon: "restaurant",
+  },
+  {
+    name: "RestaurantProfile",
+    component: RestaurantProfileScreen,
+    labelKey: "tabs.restaurant",
+    icon: "storefront-outline",
+    selectedIcon: "storefront",
+  },
 ];
 
 export const vendorRoutes = (

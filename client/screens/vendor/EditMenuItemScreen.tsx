@@ -17,7 +17,10 @@ import { listCategories } from "@/lib/menuEditor";
 import type { ScreenProps } from "@/navigation/types";
 import { showToast } from "@/stores/toast";
 
-export function EditMenuItemScreen({ navigation, route }: ScreenProps<"EditMenuItem">): ReactElement {
+export function EditMenuItemScreen({
+  navigation,
+  route,
+}: ScreenProps<"EditMenuItem">): ReactElement {
   const { t } = useTranslation();
   const { item } = route.params;
   const categories = listCategories(useOwnMenu().data ?? []);
@@ -55,17 +58,69 @@ export function EditMenuItemScreen({ navigation, route }: ScreenProps<"EditMenuI
 
   return (
     <ScrollScreen
-      header={<StackHeader title={t(item ? "vendor.item.edit" : "vendor.item.add")} action={item && <DeleteMenuItemButton itemId={item.id} onDeleted={handleDeleted} />} />}
-      footer={<SaveButton label={t("common.actions.save")} isLoading={formState.isSubmitting} onPress={submitForm} />}
+      header={
+        <StackHeader
+          title={t(item ? "vendor.item.edit" : "vendor.item.add")}
+          action={item && <DeleteMenuItemButton itemId={item.id} onDeleted={handleDeleted} />}
+        />
+      }
+      footer={
+        <SaveButton
+          label={t("common.actions.save")}
+          isLoading={formState.isSubmitting}
+          onPress={submitForm}
+        />
+      }
     >
-      <PhotoField purpose="menu_item" label={t("photos.add")} photoUrl={photoField.value && item?.photoUrl} onUploaded={(photo) => photoField.onChange(photo.id)} onRemove={() => photoField.onChange(null)} />
-      <FormTextField control={control} name="name" isRequired label={t("vendor.item.name")} placeholder={t("vendor.item.namePlaceholder")} />
-      <FormTextField control={control} name="price" isRequired inputMode="numeric" label={t("vendor.item.price")} placeholder={t("vendor.amountPlaceholder")} />
+      <PhotoField
+        purpose="menu_item"
+        label={t("photos.add")}
+        photoUrl={photoField.value && item?.photoUrl}
+        onUploaded={(photo) => photoField.onChange(photo.id)}
+        onRemove={() => photoField.onChange(null)}
+      />
+      <FormTextField
+        control={control}
+        name="name"
+        isRequired
+        label={t("vendor.item.name")}
+        placeholder={t("vendor.item.namePlaceholder")}
+      />
+      <FormTextField
+        control={control}
+        name="price"
+        isRequired
+        inputMode="numeric"
+        label={t("vendor.item.price")}
+        placeholder={t("vendor.amountPlaceholder")}
+      />
       <Column gap="xs">
-        <FormTextField control={control} name="category" isRequired label={t("vendor.item.category")} placeholder={t(categories.length > 0 ? "vendor.item.categoryPlaceholder" : "vendor.item.firstCategoryPlaceholder")} />
-        <OptionChips options={categories} value={category} onChange={(value) => form.setValue("category", value, { shouldDirty: true, shouldValidate: true })} />
+        <FormTextField
+          control={control}
+          name="category"
+          isRequired
+          label={t("vendor.item.category")}
+          placeholder={t(
+            categories.length > 0
+              ? "vendor.item.categoryPlaceholder"
+              : "vendor.item.firstCategoryPlaceholder",
+          )}
+        />
+        <OptionChips
+          options={categories}
+          value={category}
+          onChange={(value) =>
+            form.setValue("category", value, { shouldDirty: true, shouldValidate: true })
+          }
+        />
       </Column>
-      <FormTextField control={control} name="description" multiline label={t("vendor.item.description")} placeholder={t("vendor.item.descriptionPlaceholder")} />
+      <FormTextField
+        control={control}
+        name="description"
+        multiline
+        label={t("vendor.item.description")}
+        placeholder={t("vendor.item.descriptionPlaceholder")}
+      />
     </ScrollScreen>
   );
 }

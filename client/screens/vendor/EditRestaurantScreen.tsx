@@ -11,16 +11,25 @@ import { useProfile } from "@/hooks/account/useProfile";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
 import { saveRestaurant, sendRestaurantApplication } from "@/hooks/vendor/useOwnRestaurant";
-import { buildApplicationValues, buildRestaurantUpdate, buildRestaurantValues } from "@/lib/restaurantForm";
+import {
+  buildApplicationValues,
+  buildRestaurantUpdate,
+  buildRestaurantValues,
+} from "@/lib/restaurantForm";
 import type { ScreenProps } from "@/navigation/types";
 
 /** Submits an application if the user has no restaurant or a rejected one, and else saves edits. */
-export function EditRestaurantScreen({ navigation, route }: ScreenProps<"EditRestaurant">): ReactElement {
+export function EditRestaurantScreen({
+  navigation,
+  route,
+}: ScreenProps<"EditRestaurant">): ReactElement {
   const { t } = useTranslation();
   const { phone } = useProfile();
   const { restaurant } = route.params;
   const isApplication = !restaurant || restaurant.status === "rejected";
-  const form = useForm({ defaultValues: restaurant ? buildRestaurantValues(restaurant) : buildApplicationValues(phone) });
+  const form = useForm({
+    defaultValues: restaurant ? buildRestaurantValues(restaurant) : buildApplicationValues(phone),
+  });
   const { errors, isSubmitting } = form.formState;
   useDiscardGuard(form);
 
@@ -36,9 +45,15 @@ export function EditRestaurantScreen({ navigation, route }: ScreenProps<"EditRes
       footer={
         <>
           {Object.keys(errors).length > 0 && (
-            <AppText variant="caption" color="danger" align="center">{t("vendor.restaurant.checkFields")}</AppText>
+            <AppText variant="caption" color="danger" align="center">
+              {t("vendor.restaurant.checkFields")}
+            </AppText>
           )}
-          <SaveButton label={t(isApplication ? "vendor.application.submit" : "common.actions.save")} isLoading={isSubmitting} onPress={submitForm} />
+          <SaveButton
+            label={t(isApplication ? "vendor.application.submit" : "common.actions.save")}
+            isLoading={isSubmitting}
+            onPress={submitForm}
+          />
         </>
       }
     >

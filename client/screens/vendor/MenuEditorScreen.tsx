@@ -10,7 +10,14 @@ import { MenuEditor } from "@/components/vendor/MenuEditor";
 export function MenuEditorScreen(): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const addButton = <Button size="compact" icon="add" label={t("vendor.item.add")} onPress={() => navigate("EditMenuItem", {})} />;
+  const addButton = (
+    <Button
+      size="compact"
+      icon="add"
+      label={t("vendor.item.add")}
+      onPress={() => navigate("EditMenuItem", {})}
+    />
+  );
   return (
     <Screen header={<TabHeader title={t("tabs.menu")} action={addButton} />}>
       <MenuEditor />

@@ -20,7 +20,12 @@ import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useRefreshControl } from "@/hooks/useRefreshControl";
 import { useServices } from "@/hooks/useServices";
 import { useNewOrders, useOrderBoard } from "@/hooks/vendor/useVendorOrders";
-import { BOARD_STAGES, type BoardStage, filterOrdersByStage, getBoardStage } from "@/lib/orderBoard";
+import {
+  BOARD_STAGES,
+  type BoardStage,
+  filterOrdersByStage,
+  getBoardStage,
+} from "@/lib/orderBoard";
 
 export function OrderBoardScreen(): ReactElement {
   const { t } = useTranslation();
@@ -31,7 +36,8 @@ export function OrderBoardScreen(): ReactElement {
   const orders = board.data ?? [];
   const visibleOrders = filterOrdersByStage(orders, stage);
   const newOrderCount = useNewOrders().length;
-  const newOrdersLabel = newOrderCount > 0 ? t("vendor.board.seeNewOrders", { count: newOrderCount }) : undefined;
+  const newOrdersLabel =
+    newOrderCount > 0 ? t("vendor.board.seeNewOrders", { count: newOrderCount }) : undefined;
 
   useFocusEffect(useCallback(() => attention.keepScreenAwake(), [attention]));
   useOnScreenTarget("vendor_orders");
@@ -52,10 +58,19 @@ export function OrderBoardScreen(): ReactElement {
     <Screen
       header={<BoardHeader />}
       offlineMessage={t("vendor.board.offline")}
-      footer={stage !== "new" && newOrdersLabel && <Button icon="notifications" label={newOrdersLabel} onPress={() => setStage("new")} />}
+      footer={
+        stage !== "new" &&
+        newOrdersLabel && (
+          <Button icon="notifications" label={newOrdersLabel} onPress={() => setStage("new")} />
+        )
+      }
     >
       <Column gap="sm" style={styles.controls}>
-        <SegmentedControl options={BOARD_STAGES.map((value) => ({ value, label: getStageLabel(value) }))} value={stage} onChange={setStage} />
+        <SegmentedControl
+          options={BOARD_STAGES.map((value) => ({ value, label: getStageLabel(value) }))}
+          value={stage}
+          onChange={setStage}
+        />
         <EndedOrderNotice />
       </Column>
       <FlatList
@@ -64,7 +79,13 @@ export function OrderBoardScreen(): ReactElement {
         renderItem={({ item }) => <BoardOrderCard order={item} onUpdated={handleOrderUpdated} />}
         refreshControl={refreshControl}
         contentContainerStyle={styles.list}
-        ListEmptyComponent={board.data ? <BoardEmptyState stage={stage} /> : <QueryFallback query={board} skeleton={<BoardSkeleton />} />}
+        ListEmptyComponent={
+          board.data ? (
+            <BoardEmptyState stage={stage} />
+          ) : (
+            <QueryFallback query={board} skeleton={<BoardSkeleton />} />
+          )
+        }
       />
     </Screen>
   );

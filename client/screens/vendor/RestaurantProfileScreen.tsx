@@ -44,7 +44,13 @@ export function RestaurantProfileScreen(): ReactElement {
             <SectionHeader title={t("vendor.history.title")} />
           </Column>
         }
-        emptyState={<StateView illustration="receipt" title={t("vendor.history.emptyTitle")} message={t("vendor.history.emptyMessage")} />}
+        emptyState={
+          <StateView
+            illustration="receipt"
+            title={t("vendor.history.emptyTitle")}
+            message={t("vendor.history.emptyMessage")}
+          />
+        }
       />
     </Screen>
   );

@@ -40,7 +40,9 @@ function OrderDetails({ order }: { order: OrderPublic }): ReactElement {
   return (
     <>
       <Row>
-        <AppText variant="title" flex>{formatDay(order.createdAt)}</AppText>
+        <AppText variant="title" flex>
+          {formatDay(order.createdAt)}
+        </AppText>
         <JobStatusBadge status={order.status} />
       </Row>
       {endDescription ? <Notice tone="danger" message={endDescription} /> : null}
@@ -52,15 +54,33 @@ function OrderDetails({ order }: { order: OrderPublic }): ReactElement {
       </Card>
       {order.status === "delivered" && (
         <Card variant="filled">
-          <ValueRow isTotal label={t("vendor.order.youReceived")} value={formatRupees(order.vendorAmount)} />
+          <ValueRow
+            isTotal
+            label={t("vendor.order.youReceived")}
+            value={formatRupees(order.vendorAmount)}
+          />
         </Card>
       )}
       <Card>
-        <ValueRow label={t("vendor.order.customer")} value={order.customer.name || t("common.deletedUser")} />
-        {deliverer && <ValueRow label={t("vendor.order.deliverer")} value={deliverer.name || t("common.deletedUser")} />}
+        <ValueRow
+          label={t("vendor.order.customer")}
+          value={order.customer.name || t("common.deletedUser")}
+        />
+        {deliverer && (
+          <ValueRow
+            label={t("vendor.order.deliverer")}
+            value={deliverer.name || t("common.deletedUser")}
+          />
+        )}
         {TIMESTAMP_FIELDS.map((field) => {
           const timestamp = order[field];
-          return timestamp ? <ValueRow key={field} label={t(`vendor.order.times.${field}`)} value={formatTime(timestamp)} /> : null;
+          return timestamp ? (
+            <ValueRow
+              key={field}
+              label={t(`vendor.order.times.${field}`)}
+              value={formatTime(timestamp)}
+            />
+          ) : null;
         })}
       </Card>
     </>
