@@ -10,7 +10,7 @@ import type {
 } from "@/services/types";
 import { showToast } from "@/stores/toast";
 
-import { createSimulatedLocation, SADDAR } from "../simulatedLocation";
+import { createSimulatedLocation } from "../simulatedLocation";
 import { browserPhotos } from "./browserPhotos";
 import { FakeCameraView } from "./FakeCameraView";
 import { previewOptions } from "./previewOptions";
@@ -67,7 +67,7 @@ export const browserServices: AppServices = {
   network,
   permissions,
   notifications,
-  location: createSimulatedLocation(() => previewOptions.position ?? SADDAR),
+  location: createSimulatedLocation(() => previewOptions.position),
   photos: browserPhotos,
   attention: {
     startRinging: () => {
