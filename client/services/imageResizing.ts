@@ -18,5 +18,11 @@ export async function resizeImage(
     context.resize(width >= height ? { width: MAX_SIDE_PIXELS } : { height: MAX_SIDE_PIXELS });
   }
   const image = await context.renderAsync();
-  return image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY, ...options });
+  try {
+    return await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY, ...options });
+  } finally {
+    // Otherwise the native bitmaps stay allocated until the next garbage collection.
+    context.release();
+    image.release();
+  }
 }
