@@ -36,6 +36,7 @@ async def load_thread_header(
         id=None,
         subject=subject.summary,
         counterpart=build_counterpart(row),
+        is_customer=user.id == customer_id,
         is_read_only=subject.has_ended or row.is_counterpart_inactive,
         is_blocked=row.is_blocked_by_me or row.is_blocked_by_counterpart,
         is_blocked_by_me=row.is_blocked_by_me,

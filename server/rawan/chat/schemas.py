@@ -8,7 +8,7 @@ from pydantic_core import PydanticCustomError
 from rawan.chat.models import SubjectType
 from rawan.core.fields import LongText
 from rawan.core.schemas import Schema
-from rawan.listings.models import ListingStatus
+from rawan.listings.models import ListingStatus, ListingType
 
 MessageSequence = Annotated[int, Field(ge=0, lt=2**31)]
 
@@ -67,6 +67,7 @@ class SubjectPublic(SubjectReference):
     title: str = Field(description="A listing's title, a ride's drop-off or an order's restaurant")
     price: int | None = Field(description="A listing's price, a ride's fare or an order's total")
     thumbnail_url: str | None
+    listing_type: ListingType | None
     listing_status: ListingStatus | None
 
 
@@ -74,6 +75,7 @@ class ThreadHeaderPublic(Schema):
     id: UUID | None = Field(description="null until the first message creates the thread")
     subject: SubjectPublic
     counterpart: CounterpartPublic
+    is_customer: bool = Field(description="The caller is the buyer or the job's customer")
     is_read_only: bool
     is_blocked: bool = Field(description="Either member has blocked the other")
     is_blocked_by_me: bool

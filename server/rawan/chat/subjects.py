@@ -45,6 +45,7 @@ SELECT_LISTINGS: Select[*tuple[Any, ...]] = (
         col(Listing.seller_id).label("provider_id"),
         literal(False).label("has_ended"),
         col(Listing.photo_ids)[1].label("photo_id"),
+        col(Listing.type).label("listing_type"),
         case((IS_SELLER_VISIBLE, col(Listing.status)), else_=ListingStatus.REMOVED.value).label(
             "listing_status"
         ),
@@ -61,6 +62,7 @@ SELECT_RIDES: Select[*tuple[Any, ...]] = select(
     col(Ride.driver_id).label("provider_id"),
     col(Ride.ended_at).is_not(None).label("has_ended"),
     null().label("photo_id"),
+    null().label("listing_type"),
     null().label("listing_status"),
 ).where(col(Ride.id) == ANY_SUBJECT_ID)
 DELIVERER_ID = case((col(Order.is_vendor_delivery), col(Order.vendor_id)), else_=Order.courier_id)
@@ -74,6 +76,7 @@ SELECT_ORDERS: Select[*tuple[Any, ...]] = (
         DELIVERER_ID.label("provider_id"),
         col(Order.ended_at).is_not(None).label("has_ended"),
         col(Restaurant.photo_id),
+        null().label("listing_type"),
         null().label("listing_status"),
     )
     .join_from(Order, Restaurant)
@@ -115,6 +118,7 @@ def _build_subject(row: Row[*tuple[Any, ...]]) -> Subject:
         title=row.title,
         price=None if is_removed else row.price,
         thumbnail_url=None if is_removed else build_photo_url(row.photo_id),
+        listing_type=row.listing_type,
         listing_status=row.listing_status,
     )
     return Subject(summary, row.customer_id, row.provider_id, row.has_ended)

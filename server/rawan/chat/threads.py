@@ -124,6 +124,7 @@ def _build_thread(row: ThreadRow, subject: Subject) -> ThreadPublic:
         id=row.id,
         subject=subject.summary,
         counterpart=build_counterpart(row),
+        is_customer=row.user_id != row.provider_id,
         is_read_only=subject.has_ended or has_provider_changed or row.is_counterpart_inactive,
         is_blocked=row.is_blocked_by_me or row.is_blocked_by_counterpart,
         is_blocked_by_me=row.is_blocked_by_me,

@@ -37,6 +37,7 @@ async def test_header_describes_the_ride(driver, ride, subject):
         "title": ride["dropoff"]["label"],
         "price": ride["fareEstimate"],
         "thumbnailUrl": None,
+        "listingType": None,
         "listingStatus": None,
     }
 

@@ -22,9 +22,11 @@ async def test_lookup_returns_the_header_before_the_first_message(
             "title": listing["title"],
             "price": listing["price"],
             "thumbnailUrl": listing["thumbnailUrl"],
+            "listingType": "item",
             "listingStatus": "active",
         },
         "counterpart": {"id": str(seller.id), "name": seller.name, "photoUrl": None},
+        "isCustomer": True,
         "isReadOnly": False,
         "isBlocked": False,
         "isBlockedByMe": False,
@@ -36,6 +38,12 @@ async def test_lookup_finds_the_existing_thread(customer, listing_subject, threa
     header = get_json(await customer.get("/threads/lookup", params=listing_subject))
 
     assert header["id"] == thread_id
+
+
+async def test_only_the_buyer_is_the_customer_of_a_thread(customer, seller, thread_id):
+    threads = [get_json(await user.get(f"/threads/{thread_id}")) for user in (customer, seller)]
+
+    assert [thread["isCustomer"] for thread in threads] == [True, False]
 
 
 async def test_lookup_with_the_wrong_subject_type_finds_nothing(customer, listing):
@@ -93,6 +101,7 @@ async def test_thread_of_a_deleted_listing_shows_only_its_title(
         "title": listing["title"],
         "price": None,
         "thumbnailUrl": None,
+        "listingType": "item",
         "listingStatus": "removed",
     }
 
