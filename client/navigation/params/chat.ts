@@ -1,4 +1,6 @@
+import type { ThreadReference } from "@/lib/chat";
+
 export type ChatParamList = {
-  Thread: { threadId: string } | { subject: { type: "listing" | "ride" | "order"; id: string } };
+  Thread: ThreadReference;
   BlockedPeople: undefined;
 };

@@ -1,0 +1,113 @@
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { type ReactElement, useEffect, useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, View } from "react-native";
+
+import type { ThreadHeaderPublic } from "@/api/generated";
+import { MessageBubble } from "@/components/chat/MessageBubble";
+import { AppText } from "@/components/ui/AppText";
+import { Row } from "@/components/ui/Layout";
+import { NextPageStatus } from "@/components/ui/PagedList";
+import { QueryFallback } from "@/components/ui/QueryView";
+import { Skeleton, SkeletonBlock } from "@/components/ui/Skeleton";
+import { StateView } from "@/components/ui/StateView";
+import { spacing } from "@/constants/theme";
+import type { ThreadMessage, ThreadMessages } from "@/hooks/chat/useThreadMessages";
+import { useFormatter } from "@/hooks/useFormatter";
+import { getSubjectKind } from "@/lib/chat";
+import { isSameDay } from "@/lib/format";
+
+const SCROLL_ANCHORING = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
+const SKELETON_WIDTHS = ["55%", "70%", "40%", "60%"] as const;
+
+export function MessageList({
+  header,
+  history,
+  messages,
+}: ThreadMessages & { header: ThreadHeaderPublic }): ReactElement {
+  const { t } = useTranslation();
+  const listRef = useRef<FlashListRef<ThreadMessage>>(null);
+  const lastMessage = messages.at(-1);
+  const lastPendingId = lastMessage?.status === "pending" ? lastMessage.clientId : undefined;
+
+  // A message that the user writes scrolls into view from any position in the history.
+  useEffect(() => {
+    if (lastPendingId) listRef.current?.getNativeScrollRef()?.scrollToEnd();
+  }, [lastPendingId]);
+
+  function loadOlderMessages(): void {
+    if (history.hasNextPage && !history.isFetchingNextPage) void history.fetchNextPage();
+  }
+
+  if (messages.length === 0) {
+    return (
+      <ScrollView contentContainerStyle={styles.fallback}>
+        {header.id && !history.data ? (
+          <QueryFallback query={history} skeleton={<MessagesSkeleton />} />
+        ) : (
+          <StateView
+            illustration="wave"
+            title={t("chat.empty.title")}
+            message={t(`chat.empty.${getSubjectKind(header.subject)}`)}
+          />
+        )}
+      </ScrollView>
+    );
+  }
+  return (
+    <FlashList
+      ref={listRef}
+      data={messages}
+      // A clientId is unique only within one sender's messages.
+      keyExtractor={({ clientId, status }) => `${clientId}:${status === "received"}`}
+      getItemType={({ imageUrl }) => (imageUrl ? "photo" : "text")}
+      renderItem={({ item, index }) => <MessageRow message={item} previous={messages[index - 1]} />}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      // fetchNextPage would cancel a refetch, and with it the messages missed while disconnected.
+      onStartReached={history.isRefetching ? undefined : loadOlderMessages}
+      ListHeaderComponent={<NextPageStatus query={history} />}
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}
+
+interface MessageRowProps {
+  message: ThreadMessage;
+  previous: ThreadMessage | undefined;
+}
+
+function MessageRow({ message, previous }: MessageRowProps): ReactElement {
+  const { formatDay } = useFormatter();
+  const isFirstOfDay = !previous || !isSameDay(previous.sentAt, message.sentAt);
+  return (
+    <View style={styles.row}>
+      {isFirstOfDay && (
+        <AppText variant="caption" color="textSecondary" align="center" style={styles.day}>
+          {formatDay(message.sentAt)}
+        </AppText>
+      )}
+      <MessageBubble message={message} />
+    </View>
+  );
+}
+
+export function MessagesSkeleton(): ReactElement {
+  return (
+    <View style={styles.skeleton}>
+      <Skeleton>
+        {SKELETON_WIDTHS.map((width, index) => (
+          <Row key={width} justify={index % 2 === 0 ? "flex-end" : "flex-start"}>
+            <SkeletonBlock width={width} height={56} radius="card" />
+          </Row>
+        ))}
+      </Skeleton>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fallback: { flexGrow: 1, padding: spacing.lg },
+  row: { paddingHorizontal: spacing.lg },
+  day: { paddingVertical: spacing.md },
+  skeleton: { flexGrow: 1, justifyContent: "flex-end" },
+});
