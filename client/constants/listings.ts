@@ -1,6 +1,8 @@
 import type { ListingCategory, ListingType } from "@/api/generated";
 import type { IllustrationName } from "@/constants/illustrations";
 
+export const MAX_LISTING_PHOTO_COUNT = 6;
+
 export const CATEGORIES_BY_TYPE: Record<ListingType, ListingCategory[]> = {
   item: [
     "phones",

@@ -1,0 +1,79 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { ListingPublic } from "@/api/generated";
+import { AppText } from "@/components/ui/AppText";
+import { Avatar } from "@/components/ui/Avatar";
+import { Chip } from "@/components/ui/Chip";
+import { Column, Row } from "@/components/ui/Layout";
+import { ListRow } from "@/components/ui/ListRow";
+import { Notice } from "@/components/ui/Notice";
+import { RowGroup } from "@/components/ui/RowGroup";
+import { radii, spacing } from "@/constants/theme";
+import { useFormatter } from "@/hooks/useFormatter";
+import { useDirection } from "@/hooks/useLocale";
+import { createThemedStyles } from "@/hooks/useTheme";
+import { formatListingLocation, formatListingPrice } from "@/lib/listings";
+import { hasArabicScript } from "@/lib/textDirection";
+
+export function ListingDetails({ listing }: { listing: ListingPublic }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const formatter = useFormatter();
+  const direction = useDirection();
+  const { seller, description, priceNote, serviceArea } = listing;
+  const descriptionDirection = hasArabicScript(description) ? "rtl" : "ltr";
+
+  return (
+    <Column gap="lg" style={styles.panel}>
+      {listing.status === "sold" && <Notice icon="pricetag" message={t("market.detail.sold")} />}
+      <Column>
+        <Row wrap gap="sm" align="baseline">
+          <AppText variant="largeTitle">
+            {formatListingPrice(t, formatter, { price: listing.price })}
+          </AppText>
+          {priceNote ? (
+            <AppText variant="small" color="textSecondary">
+              {priceNote}
+            </AppText>
+          ) : null}
+        </Row>
+        <AppText role="heading" variant="heading">
+          {listing.title}
+        </AppText>
+      </Column>
+      <Row wrap gap="sm">
+        <Chip icon="location-outline" label={formatListingLocation(t, formatter, listing)} />
+        <Chip icon="time-outline" label={formatter.formatRelativeTime(listing.createdAt)} />
+        <Chip icon="pricetag-outline" label={t(`market.categories.${listing.category}`)} />
+      </Row>
+      {description ? (
+        <AppText selectable align={descriptionDirection === direction ? "start" : "end"}>
+          {description}
+        </AppText>
+      ) : null}
+      <RowGroup>
+        <ListRow
+          leading={<Avatar name={seller.name} photoUrl={seller.photoUrl} size={40} />}
+          title={seller.name}
+          subtitle={formatter.joinParts(
+            t("market.detail.joined", { month: formatter.formatMonth(seller.joinedAt) }),
+            t("market.detail.listingCount", { count: seller.listingCount }),
+          )}
+        />
+        {serviceArea ? (
+          <ListRow icon="map" title={t("market.detail.serviceArea")} subtitle={serviceArea} />
+        ) : null}
+      </RowGroup>
+    </Column>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  panel: {
+    marginTop: -radii.card,
+    padding: spacing.lg,
+    borderRadius: radii.card,
+    backgroundColor: colors.background,
+  },
+}));

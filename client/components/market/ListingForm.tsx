@@ -1,0 +1,87 @@
+import type { ReactElement } from "react";
+import { useController, type UseFormReturn } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import type { ListingType, ListingUpdate } from "@/api/generated";
+import { ListingFields } from "@/components/market/ListingFields";
+import { ListingPhotosField } from "@/components/market/ListingPhotosField";
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { Column } from "@/components/ui/Layout";
+import { ScrollScreen } from "@/components/ui/Screen";
+import { SegmentedControl } from "@/components/ui/SegmentedControl";
+import { useListingPhotos } from "@/hooks/market/useListingPhotos";
+import { useBrowsePlace } from "@/hooks/places/useBrowseLocation";
+import { useIsOnline } from "@/hooks/useConnection";
+import { useFormSubmit } from "@/hooks/useFormSubmit";
+import { restrictCategory } from "@/lib/listingFilters";
+import { buildListingBody, type ListingFormValues } from "@/lib/listingForm";
+
+const LISTING_TYPES: ListingType[] = ["item", "service"];
+
+interface ListingFormProps {
+  form: UseFormReturn<ListingFormValues>;
+  header: ReactElement;
+  submitLabel: string;
+  offlineMessage: string;
+  onSubmit: (body: ListingUpdate) => Promise<void>;
+}
+
+export function ListingForm({
+  form,
+  header,
+  submitLabel,
+  offlineMessage,
+  onSubmit,
+}: ListingFormProps): ReactElement {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const browsePlace = useBrowsePlace();
+  const listingPhotos = useListingPhotos(form);
+  const { field: typeField } = useController({ control: form.control, name: "type" });
+  const { errors, isSubmitting } = form.formState;
+
+  // The values are read after the uploads, which add the photo ids to them.
+  const submitForm = useFormSubmit(form, () =>
+    listingPhotos.saveAfterUploads(() => onSubmit(buildListingBody(form.getValues(), browsePlace))),
+  );
+
+  function changeType(type: ListingType): void {
+    typeField.onChange(type);
+    form.setValue("category", restrictCategory(form.getValues("category"), type));
+    form.clearErrors("photos");
+  }
+
+  const footer = (
+    <>
+      {Object.keys(errors).length > 0 && (
+        <AppText variant="caption" color="danger" align="center">
+          {t("market.form.hasErrors")}
+        </AppText>
+      )}
+      <Button
+        label={submitLabel}
+        disabled={!isOnline}
+        isLoading={isSubmitting}
+        onPress={submitForm}
+      />
+    </>
+  );
+
+  return (
+    <ScrollScreen header={header} footer={footer} offlineMessage={offlineMessage}>
+      <Column gap="lg" style={isSubmitting && styles.locked}>
+        <SegmentedControl
+          options={LISTING_TYPES.map((value) => ({ value, label: t(`market.types.${value}`) }))}
+          value={typeField.value}
+          onChange={changeType}
+        />
+        <ListingPhotosField {...listingPhotos} />
+        <ListingFields control={form.control} defaultLocation={browsePlace} />
+      </Column>
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({ locked: { pointerEvents: "none" } });

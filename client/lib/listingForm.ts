@@ -1,0 +1,78 @@
+import type {
+  ListingCategory,
+  ListingPublic,
+  ListingType,
+  ListingUpdate,
+  Place,
+} from "@/api/generated";
+import { getThumbnailUrl } from "@/lib/listings";
+
+export interface FormPhoto {
+  /** A local URI if `isLocal`, and otherwise the URL of a photo that the listing already has. */
+  uri: string;
+  isLocal: boolean;
+  /** Null until the photo is uploaded. */
+  id: string | null;
+}
+
+export interface ListingFormValues {
+  type: ListingType;
+  photos: FormPhoto[];
+  title: string;
+  category: ListingCategory | null;
+  /** As typed; the server parses it. */
+  price: string;
+  priceNote: string;
+  serviceArea: string;
+  description: string;
+  /** Null until the user chooses a place other than the default. */
+  location: Place | null;
+}
+
+export const EMPTY_FORM_VALUES: ListingFormValues = {
+  type: "item",
+  photos: [],
+  title: "",
+  category: null,
+  price: "",
+  priceNote: "",
+  serviceArea: "",
+  description: "",
+  location: null,
+};
+
+export function buildFormValues(listing: ListingPublic): ListingFormValues {
+  return {
+    type: listing.type,
+    photos: listing.photoUrls.map((url, index) => ({
+      uri: getThumbnailUrl(url),
+      isLocal: false,
+      id: listing.photoIds[index] ?? null,
+    })),
+    title: listing.title,
+    category: listing.category,
+    price: listing.price?.toString() ?? "",
+    priceNote: listing.priceNote,
+    serviceArea: listing.serviceArea,
+    description: listing.description,
+    location: listing.location,
+  };
+}
+
+export function buildListingBody(
+  { photos, category, price, location, ...fields }: ListingFormValues,
+  defaultLocation: Place,
+): ListingUpdate {
+  const { lat, lng } = location ?? defaultLocation;
+  return {
+    ...fields,
+    photoIds: photos.flatMap((photo) => photo.id ?? []),
+    category: category ?? "other",
+    price: price.trim() || null,
+    location: { lat, lng },
+  };
+}
+
+export function listLocalUris(photos: FormPhoto[]): string[] {
+  return photos.filter((photo) => photo.isLocal).map((photo) => photo.uri);
+}
