@@ -1,6 +1,7 @@
-import type { Place } from "@/api/generated";
+import type { Place, VehicleType } from "@/api/generated";
 
 export type RidesParamList = {
-  RideRequest: { pickup?: Place; dropoff?: Place } | undefined;
+  RideRequest: { pickup?: Place; dropoff?: Place; vehicleType?: VehicleType } | undefined;
   RideTracking: { rideId: string };
+  RideReceipt: { rideId: string };
 };

@@ -22,12 +22,14 @@ class RideActivityPublic(ActivityBase):
     type: Literal["ride"]
     status: RideStatus
     vehicle_type: VehicleType
+    pickup_label: str
 
 
 class OrderActivityPublic(ActivityBase):
     type: Literal["order"]
     status: OrderStatus
     number: int
+    address_label: str
     estimated_arrival_at: datetime | None
 
 

@@ -40,6 +40,16 @@ async def test_history_omits_active_jobs(customer, order, create_ride):
     assert get_items(await customer.get("/activity")) == []
 
 
+async def test_history_names_both_stops_of_each_job(customer, ended_jobs):
+    order, ride, _ = get_items(await customer.get("/activity"))
+
+    assert (order["title"], order["addressLabel"]) == ("Dera Kabab House", SADDAR["label"])
+    assert (ride["pickupLabel"], ride["title"]) == (
+        ended_jobs[1]["pickup"]["label"],
+        QISSA_KHWANI["label"],
+    )
+
+
 async def test_history_pages_through_rides_and_orders_newest_first(customer, ended_jobs):
     first_page = get_json(await customer.get("/activity", params={"limit": 2}))
 
