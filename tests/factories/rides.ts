@@ -1,4 +1,4 @@
-import { encodePath } from "@googlemaps/polyline-codec";
+import { encode } from "@googlemaps/polyline-codec";
 
 import type {
   DriverCardPublic,
@@ -11,7 +11,7 @@ import type {
 
 import { QISSA_KHWANI, SADDAR } from "./places";
 
-export const TRIP_POLYLINE = encodePath([SADDAR, QISSA_KHWANI]);
+export const TRIP_POLYLINE = encode([SADDAR, QISSA_KHWANI]);
 
 export const BIKE_FARE_RULE: FareRulePublic = {
   vehicleType: "bike",
@@ -128,7 +128,7 @@ export function buildAcceptedRide(overrides: Partial<RidePublic> = {}): RidePubl
     driverId: driver.id,
     driver,
     driverLocation,
-    approachPolyline: encodePath([driverLocation, SADDAR]),
+    approachPolyline: encode([driverLocation, SADDAR]),
     searchExpiresAt: null,
     ...overrides,
   });
