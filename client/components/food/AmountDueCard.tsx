@@ -13,7 +13,10 @@ export function AmountDueCard({ order }: { order: OrderPublic }): ReactElement {
   const navigation = useNavigation();
   const { formatRupees, joinParts } = useFormatter();
   return (
-    <Card variant="filled" onPress={() => navigation.navigate("OrderReceipt", { orderId: order.id })}>
+    <Card
+      variant="filled"
+      onPress={() => navigation.navigate("OrderReceipt", { orderId: order.id })}
+    >
       <Row>
         <Column flex>
           <AppText variant="label">

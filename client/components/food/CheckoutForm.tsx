@@ -20,7 +20,7 @@ import { useIsOnline } from "@/hooks/useConnection";
 import { useFormatter } from "@/hooks/useFormatter";
 import { useRefreshControl } from "@/hooks/useRefreshControl";
 import { type Cart, estimateTotals, serializeCart } from "@/lib/cart";
-import { setDeliveryAddress, startOrderAttempt } from "@/stores/cart";
+import { setDeliveryAddress, startOrderAttempt, useCartStore } from "@/stores/cart";
 
 interface CheckoutFormProps {
   cart: Cart;
@@ -36,6 +36,7 @@ export function CheckoutForm({ cart, isSubmitting, onSubmit }: CheckoutFormProps
   const [driverMayCall, setDriverMayCall] = useState(useProfile().driverMayCall);
   const address = useDeliveryAddress();
   const quote = useOrderQuote(cart, address);
+  const changeCount = useCartStore((state) => state.changes.length);
   const refreshControl = useRefreshControl(quote.refetch);
 
   const currentQuote = quote.isPlaceholderData ? undefined : quote.data;
@@ -62,6 +63,8 @@ export function CheckoutForm({ cart, isSubmitting, onSubmit }: CheckoutFormProps
 
   return (
     <ScrollScreen
+      // Remounting scrolls to the top, where the notice of a new change appears.
+      key={changeCount}
       header={<StackHeader title={t("food.checkout.title")} />}
       refreshControl={refreshControl}
       footer={

@@ -48,10 +48,18 @@ export function CourierContact({ order }: { order: OrderPublic }): ReactElement 
   );
 }
 
-function CallButton({ label, phone }: { label: string; phone: string | null }): ReactElement | null {
+function CallButton({
+  label,
+  phone,
+}: {
+  label: string;
+  phone: string | null;
+}): ReactElement | null {
   const { openDialer } = useLinks();
   if (!phone) return null;
-  return <IconButton icon="call" variant="tinted" label={label} onPress={() => openDialer(phone)} />;
+  return (
+    <IconButton icon="call" variant="tinted" label={label} onPress={() => openDialer(phone)} />
+  );
 }
 
 const styles = StyleSheet.create({ photo: { width: 48, height: 48, borderRadius: radii.field } });

@@ -10,7 +10,10 @@ export function OrderMap({ order }: { order: OrderPublic }): ReactElement {
   const pickup = order.restaurant.location;
   const courierLocation = useDriverLocation(order);
   const route = useMemo(() => (trip ? decodePolyline(trip.polyline) : []), [trip]);
-  const focusPoints = useMemo(() => [pickup, ...route, address ?? pickup], [pickup, route, address]);
+  const focusPoints = useMemo(
+    () => [pickup, ...route, address ?? pickup],
+    [pickup, route, address],
+  );
 
   const markers: AppMapMarker[] = [{ id: "restaurant", kind: "restaurant", position: pickup }];
   if (address) markers.push({ id: "address", kind: "home", position: address });

@@ -32,14 +32,23 @@ export function OrderSteps({ status }: { status: OrderStatus }): ReactElement | 
     name: t(`food.steps.${currentStep.status}`),
   });
   return (
-    <Row accessible role="group" aria-label={label} gap="none" align="flex-start" style={styles.bar}>
+    <Row
+      accessible
+      role="group"
+      aria-label={label}
+      gap="none"
+      align="flex-start"
+      style={styles.bar}
+    >
       {STEPS.map((step, index) => {
         const isCurrent = index === currentIndex;
         const isReached = index <= currentIndex;
         return (
           <Column key={step.status} flex gap="sm">
             <Row gap="none">
-              <View style={[styles.line, index > 0 && (isReached ? styles.done : styles.pending)]} />
+              <View
+                style={[styles.line, index > 0 && (isReached ? styles.done : styles.pending)]}
+              />
               <Circle
                 size={28}
                 color={isReached ? "primary" : "border"}

@@ -49,7 +49,11 @@ export function QuantityStepper({ name, quantity, onChange }: QuantityStepperPro
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  stepper: { borderRadius: radii.pill, backgroundColor: colors.elevated, boxShadow: shadows.control },
+  stepper: {
+    borderRadius: radii.pill,
+    backgroundColor: colors.elevated,
+    boxShadow: shadows.control,
+  },
   button: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

@@ -8,6 +8,7 @@ import {
 import { HttpStatusCode, isAxiosError } from "axios";
 import { useEffect } from "react";
 
+import { getErrorBody } from "@/api/errors";
 import {
   createOrder,
   type OrderCreate,
@@ -17,13 +18,16 @@ import {
   quoteOrder,
 } from "@/api/generated";
 import { storeOrder } from "@/api/jobCache";
-import { invalidateTags, queryClient } from "@/api/queryClient";
+import { INLINE_ERROR_OPTIONS, invalidateTags, queryClient } from "@/api/queryClient";
 import { useSavedPlaces } from "@/hooks/places/useSavedPlaces";
 import { useLocale } from "@/hooks/useLocale";
 import { type Cart, isRequestedOrder, serializeCart } from "@/lib/cart";
 import { endOrderAttempt, reconcileCart, replaceCart, useCartStore } from "@/stores/cart";
+import { showToast } from "@/stores/toast";
 
 const QUOTE_QUERY_KEY = "orderQuote";
+/** The errors of `POST /orders` whose cause a new quote shows as a notice. */
+const QUOTE_ERROR_CODES = ["below_minimum", "items_unavailable", "out_of_range", "restaurant_closed", "restaurant_unavailable", "total_changed"];
 
 /** The last chosen delivery address, or else the saved home. */
 export function useDeliveryAddress(): Place | undefined {
@@ -62,6 +66,7 @@ export function useOrderQuote(
 
 export function useCreateOrder(): UseMutationResult<OrderPublic, Error, OrderCreate> {
   return useMutation({
+    ...INLINE_ERROR_OPTIONS,
     mutationFn: async (body) => (await createOrder({ body })).data,
     onSuccess: (order, request) => {
       storeOrder(order);
@@ -72,6 +77,10 @@ export function useCreateOrder(): UseMutationResult<OrderPublic, Error, OrderCre
       else endOrderAttempt();
     },
     onError: async (error) => {
+      const body = getErrorBody(error);
+      if (body && !QUOTE_ERROR_CODES.includes(body.code)) {
+        showToast({ kind: "error", message: body.message });
+      }
       // Only a conflict proves that the server has no order with this clientId.
       if (!isAxiosError(error) || error.response?.status !== HttpStatusCode.Conflict) return;
       endOrderAttempt();

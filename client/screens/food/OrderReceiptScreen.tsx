@@ -14,6 +14,7 @@ import { ScrollScreen } from "@/components/ui/Screen";
 import { StackHeader } from "@/components/ui/ScreenHeader";
 import { useReorder } from "@/hooks/food/useCartActions";
 import { useOrder } from "@/hooks/jobs/useJobQueries";
+import { useOnScreenTarget } from "@/hooks/notifications/useOnScreenTarget";
 import { useFormatter } from "@/hooks/useFormatter";
 import type { ScreenProps } from "@/navigation/types";
 
@@ -22,6 +23,7 @@ export function OrderReceiptScreen({ route }: ScreenProps<"OrderReceipt">): Reac
   const repeatOrder = useReorder();
   const query = useOrder(route.params.orderId);
   const order = query.data;
+  useOnScreenTarget("order", route.params.orderId);
   return (
     <ScrollScreen
       header={<StackHeader title={t("food.receipt.title")} />}

@@ -30,7 +30,10 @@ export function RestaurantsScreen(): ReactElement {
         illustration="search"
         title={t("food.restaurants.noResultsTitle")}
         message={t(`food.restaurants.${searchText ? "noResultsMessage" : "allClosedMessage"}`)}
-        action={{ label: t("food.restaurants.showAll"), onPress: () => setFilters(DEFAULT_FILTERS) }}
+        action={{
+          label: t("food.restaurants.showAll"),
+          onPress: () => setFilters(DEFAULT_FILTERS),
+        }}
       />
     ) : (
       <StateView
