@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import type { MenuItemPublic } from "@/api/generated";
 import { setDeliveryAddress } from "@/stores/cart";
@@ -6,7 +6,7 @@ import { SADDAR } from "@tests/factories/places";
 import { LOGIN_PHONES, type TestUser } from "@tests/support/devServer";
 import { pressButton } from "@tests/support/interactions";
 
-import { createConnectedDevice, renderAppAs, setUpServer } from "./support";
+import { renderAppAs, setUpServer } from "./support";
 
 const server = setUpServer();
 
@@ -16,10 +16,8 @@ let vendor: TestUser;
 beforeEach(async () => {
   customer = await server.createUser();
   vendor = await server.signIn(LOGIN_PHONES.vendor);
-  const device = createConnectedDevice();
-  device.services.notifications.getPushToken = async () => `ExponentPushToken[${Date.now()}]`;
   setDeliveryAddress(SADDAR);
-  await renderAppAs(server, customer, device);
+  await renderAppAs(server, customer);
   await pressButton(/Dera Kabab House/);
   await pressButton("Add Chapli kabab");
   await pressButton("Add Chapli kabab");
@@ -40,12 +38,11 @@ it("pushes a notification and shows the Ready step when the vendor marks ready",
   await vendor.http.post(`/orders/${order.id}/accept`, {});
 
   await vendor.http.post(`/orders/${order.id}/ready`);
+  await server.runTasks();
 
   expect(await screen.findByLabelText("Step 4 of 6: Ready")).toBeVisible();
-  await waitFor(async () =>
-    expect((await customer.http.get("/dev/pushes")).data.items).toContainEqual(
-      expect.objectContaining({ title: `Order ${order.number} is ready` }),
-    ),
+  expect((await customer.http.get("/dev/pushes")).data.items).toContainEqual(
+    expect.objectContaining({ title: `Order ${order.number} is ready` }),
   );
 });
 

@@ -11,7 +11,10 @@ test.describe("with the worker", () => {
   test("an order goes from the menu to the courier's earnings", async ({ openApp, server }) => {
     const courierUser = await server.signIn(LOGIN_PHONES.bikeDriver);
     const courier = await openApp({ user: courierUser, mode: "driver" });
-    const vendor = await openApp({ user: await server.signIn(LOGIN_PHONES.vendor), mode: "vendor" });
+    const vendor = await openApp({
+      user: await server.signIn(LOGIN_PHONES.vendor),
+      mode: "vendor",
+    });
     const customer = await openApp({ user: await server.createUser() });
     await clickButton(courier, "Go online");
 

@@ -27,7 +27,14 @@ import { showToast } from "@/stores/toast";
 
 const QUOTE_QUERY_KEY = "orderQuote";
 /** The errors of `POST /orders` whose cause a new quote shows as a notice. */
-const QUOTE_ERROR_CODES = ["below_minimum", "items_unavailable", "out_of_range", "restaurant_closed", "restaurant_unavailable", "total_changed"];
+const QUOTE_ERROR_CODES = [
+  "below_minimum",
+  "items_unavailable",
+  "out_of_range",
+  "restaurant_closed",
+  "restaurant_unavailable",
+  "total_changed",
+];
 
 /** The last chosen delivery address, or else the saved home. */
 export function useDeliveryAddress(): Place | undefined {
