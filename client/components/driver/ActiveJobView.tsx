@@ -68,8 +68,12 @@ export function ActiveJobView({ job }: { job: ActiveDriverJob }): ReactElement {
       <ProgressSegments stepCount={stages.length} completedCount={stages.indexOf(job.stage) + 1} />
       <TrackingNotice />
       {stop.note ? <Notice tone="neutral" icon="flag" message={stop.note} /> : null}
-      {job.order && <DeliveryCash cash={job} />}
-      {job.order && !job.isPickedUp && <OrderRow order={job.order} />}
+      {job.order && !job.isPickedUp && (
+        <>
+          <DeliveryCash cash={job} />
+          <OrderRow order={job.order} />
+        </>
+      )}
       <CustomerRow job={job} />
       {job.order && job.isPickedUp && <OrderRow order={job.order} />}
       {job.noShowAt ? <NoShowButton rideId={job.id} noShowAt={job.noShowAt} /> : null}

@@ -39,7 +39,7 @@ export function ApplicationIntroduction(): ReactElement {
           <Illustration name="bike" size={72} />
           <Illustration name="car" size={72} />
         </Row>
-        <AppText role="heading" variant="largeTitle" color="onBrand">
+        <AppText role="heading" variant="title" color="onBrand">
           {t("driver.introduction.title")}
         </AppText>
       </BrandGradient>

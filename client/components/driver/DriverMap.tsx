@@ -4,7 +4,7 @@ import type { Coordinates, JobType } from "@/api/generated";
 import { AppMap, type AppMapMarker } from "@/components/map/AppMap";
 import { useVehicleType } from "@/hooks/driver/useDriverQueries";
 import { useBrowsePlace } from "@/hooks/places/useBrowseLocation";
-import { decodePolyline } from "@/lib/geo";
+import { calculateBounds, decodePolyline } from "@/lib/geo";
 import { useTrackingStore } from "@/stores/driver";
 
 const STOP_MARKERS = {
@@ -22,8 +22,10 @@ export function DriverMap({ stop, polyline = "" }: DriverMapProps): ReactElement
   const vehicleType = useVehicleType();
   const browsePlace = useBrowsePlace();
   const position = useTrackingStore((state) => state.position);
-  const { lat, lng } = stop?.position ?? position ?? browsePlace;
   const route = useMemo(() => decodePolyline(polyline), [polyline]);
+  // The camera stays on the route, and follows the driver only outside its bounds.
+  const isDriverOutside = position !== null && !isWithinBounds(position, route);
+  const { lat, lng } = isDriverOutside ? position : (stop?.position ?? browsePlace);
   const focusPoints = useMemo(() => [...route, { lat, lng }], [route, lat, lng]);
 
   const markers: AppMapMarker[] = [];
@@ -34,4 +36,10 @@ export function DriverMap({ stop, polyline = "" }: DriverMapProps): ReactElement
   if (position) markers.push({ id: "driver", kind: vehicleType, position });
 
   return <AppMap focusPoints={focusPoints} route={stop && route} markers={markers} />;
+}
+
+function isWithinBounds({ lat, lng }: Coordinates, points: Coordinates[]): boolean {
+  if (points.length === 0) return false;
+  const { center, latSpan, lngSpan } = calculateBounds(points);
+  return Math.abs(lat - center.lat) <= latSpan / 2 && Math.abs(lng - center.lng) <= lngSpan / 2;
 }

@@ -45,7 +45,7 @@ export function OrderRow({ order }: { order: NonNullable<DriverJob["order"]> }):
         <SheetHeading title={title} message={order.restaurant.name} />
         <OrderLines lines={order.lines} />
         {order.note ? <Notice tone="neutral" message={order.note} /> : null}
-        <Button variant="outline" label={t("common.actions.close")} onPress={close} />
+        <Button variant="outline" label={t("common.actions.done")} onPress={close} />
       </>
     ));
   }
