@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
 import type { DriverProfilePublic, DriverStatus } from "@/api/generated";
 import { invalidateTags } from "@/api/queryClient";
@@ -11,6 +12,7 @@ import { ScrollScreen } from "@/components/ui/Screen";
 import { confirmAction } from "@/components/ui/sheets/confirmAction";
 import { StateView } from "@/components/ui/StateView";
 import type { IllustrationName } from "@/constants/illustrations";
+import { spacing } from "@/constants/theme";
 import { useProfile } from "@/hooks/account/useProfile";
 import { useAvailability } from "@/hooks/driver/useAvailability";
 import { useNotificationNavigation } from "@/hooks/notifications/useNotificationNavigation";
@@ -49,11 +51,13 @@ export function ApplicationStatusView({
       refreshControl={refreshControl}
       footer={<StatusAction status={status} />}
     >
-      <StateView
-        illustration={ILLUSTRATIONS[status]}
-        title={title}
-        message={t(`driver.status.${status}.message`)}
-      />
+      <View style={styles.status}>
+        <StateView
+          illustration={ILLUSTRATIONS[status]}
+          title={title}
+          message={t(`driver.status.${status}.message`)}
+        />
+      </View>
       {statusReason ? (
         <Notice tone="danger" message={t("driver.reason", { reason: statusReason })} />
       ) : null}
@@ -118,3 +122,5 @@ function ChangeVehicleButton(): ReactElement {
     />
   );
 }
+
+const styles = StyleSheet.create({ status: { paddingTop: spacing.sm } });

@@ -36,7 +36,7 @@ export function EarningsScreen(): ReactElement {
       <PagedList
         query={query}
         refreshControl={refreshControl}
-        header={query.isLoadingError ? undefined : <EarningsSummary />}
+        header={query.isLoadingError && !summary.data ? undefined : <EarningsSummary />}
         emptyState={
           <StateView
             illustration="money"
