@@ -1,6 +1,7 @@
 import type { InfiniteData, QueryKey } from "@tanstack/react-query";
 
 import type {
+  GetListingResponse,
   MessageEvent,
   MessagePublic,
   SubjectReference,
@@ -11,7 +12,7 @@ import type {
 import {
   countUnreadMessagesQueryKey,
   findThreadQueryKey,
-  getListingOptions,
+  getListingQueryKey,
   getThreadQueryKey,
   listMessagesInfiniteQueryKey,
   listThreadsInfiniteQueryKey,
@@ -83,11 +84,16 @@ export function findCachedHeader(reference: ThreadReference): ThreadHeaderPublic
   if ("threadId" in reference) return headers.find(({ id }) => id === reference.threadId);
 
   const subjectId = reference.subject.id;
-  const header = headers.find(({ subject }) => subject.id === subjectId);
-  if (header) return header;
-  const listing = queryClient.getQueryData(
-    getListingOptions({ path: { listing_id: subjectId } }).queryKey,
-  );
+  return headers.find(({ subject }) => subject.id === subjectId) ?? findListingHeader(subjectId);
+}
+
+function findListingHeader(listingId: string): ThreadHeaderPublic | undefined {
+  // A partial key, because a listing is cached once for each position that it was requested from.
+  const queryKey = getListingQueryKey({ path: { listing_id: listingId } });
+  const listing = queryClient
+    .getQueriesData<GetListingResponse>({ queryKey })
+    .map(([, data]) => data)
+    .find((data) => data !== undefined);
   return listing && listing.status !== "removed" ? buildListingHeader(listing) : undefined;
 }
 

@@ -58,12 +58,16 @@ export function isOwnMessage(message: MessagePublic, header: ThreadHeaderPublic)
 }
 
 export function listQuickReplies({
+  id,
   subject,
   isCustomer,
 }: ThreadHeaderPublic): readonly QuickReply[] {
   const isInactive = subject.listingStatus === "sold" || subject.listingStatus === "removed";
   const replies = QUICK_REPLIES[isInactive ? "inactiveListing" : getSubjectKind(subject)];
-  return isCustomer ? replies.customer : replies.provider;
+  const isFirstMessage = id === null;
+  return replies[isCustomer ? "customer" : "provider"].filter(
+    (reply) => isFirstMessage || reply !== "isAvailable",
+  );
 }
 
 /** Returns the direction of the first letter of `text`, or undefined if it has no letter. */

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { CountBadge } from "@/components/ui/Badge";
+import { UnreadBadge } from "@/components/chat/UnreadBadge";
 import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
 import { Column } from "@/components/ui/Layout";
@@ -33,7 +33,7 @@ export function JobChatButton({ subject, variant }: JobChatButtonProps): ReactEl
     <Column flex style={styles.pill}>
       <Button {...buttonProps} variant="secondary" size="compact" style={styles.button} />
       <View style={styles.badge}>
-        <CountBadge count={unreadCount} />
+        <UnreadBadge count={unreadCount} />
       </View>
     </Column>
   );
@@ -42,6 +42,6 @@ export function JobChatButton({ subject, variant }: JobChatButtonProps): ReactEl
 // A row shares its width after padding, so the wrapper takes the padding of a compact button.
 const styles = StyleSheet.create({
   pill: { paddingHorizontal: spacing.md },
-  button: { marginHorizontal: -spacing.md },
+  button: { flexGrow: 1, marginHorizontal: -spacing.md },
   badge: { position: "absolute", top: -spacing.xs, end: 0, pointerEvents: "none" },
 });

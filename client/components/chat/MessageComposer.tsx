@@ -14,7 +14,7 @@ import { Photo } from "@/components/ui/Photo";
 import { sizes, spacing } from "@/constants/theme";
 import { usePhotoPicker } from "@/hooks/photos/usePhotoPicker";
 import { useServices } from "@/hooks/useServices";
-import { getThreadKey, listQuickReplies } from "@/lib/chat";
+import { getTextDirection, getThreadKey, listQuickReplies } from "@/lib/chat";
 import { EMPTY_MESSAGE_DRAFT, updateMessageDraft, useMessageDraft } from "@/stores/messageDrafts";
 
 const MAX_MESSAGE_LENGTH = 2000;
@@ -25,6 +25,7 @@ export function MessageComposer({ header }: { header: ThreadHeaderPublic }): Rea
   const pickPhotos = usePhotoPicker();
   const threadKey = getThreadKey(header);
   const draft = useMessageDraft(threadKey);
+  const textDirection = getTextDirection(draft.text);
   const isEmpty = draft.text.trim() === "" && draft.photoUri === null;
 
   function replacePhoto(photoUri: string | null): void {
@@ -68,7 +69,7 @@ export function MessageComposer({ header }: { header: ThreadHeaderPublic }): Rea
           numberOfLines={draft.text ? undefined : 1}
           maxLength={MAX_MESSAGE_LENGTH}
           containerStyle={styles.field}
-          style={styles.input}
+          style={[styles.input, textDirection && styles[textDirection]]}
         />
         <IconButton
           icon="send"
@@ -103,4 +104,6 @@ const styles = StyleSheet.create({
   controls: { marginStart: -spacing.sm },
   field: { flex: 1, borderRadius: sizes.field / 2 },
   input: { maxHeight: 110, paddingVertical: spacing.md },
+  ltr: { textAlign: "left" },
+  rtl: { textAlign: "right" },
 });

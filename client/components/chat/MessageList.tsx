@@ -1,12 +1,12 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { type NativeScrollEvent, ScrollView, StyleSheet, View } from "react-native";
 
 import type { ThreadHeaderPublic } from "@/api/generated";
 import { MessageBubble } from "@/components/chat/MessageBubble";
 import { AppText } from "@/components/ui/AppText";
-import { Row } from "@/components/ui/Layout";
+import { Column, Row } from "@/components/ui/Layout";
 import { NextPageStatus } from "@/components/ui/PagedList";
 import { QueryFallback } from "@/components/ui/QueryView";
 import { Skeleton, SkeletonBlock } from "@/components/ui/Skeleton";
@@ -17,7 +17,12 @@ import { useFormatter } from "@/hooks/useFormatter";
 import { getSubjectKind } from "@/lib/chat";
 import { isSameDay } from "@/lib/format";
 
-const SCROLL_ANCHORING = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
+/** The list stays at its end while within this fraction of its height from it. */
+const END_THRESHOLD = 0.2;
+const SCROLL_ANCHORING = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: END_THRESHOLD,
+};
 const SKELETON_WIDTHS = ["55%", "70%", "40%", "60%"] as const;
 
 export function MessageList({
@@ -27,6 +32,7 @@ export function MessageList({
 }: ThreadMessages & { header: ThreadHeaderPublic }): ReactElement {
   const { t } = useTranslation();
   const listRef = useRef<FlashListRef<ThreadMessage>>(null);
+  const isAtEndRef = useRef(true);
   const lastMessage = messages.at(-1);
   const lastPendingId = lastMessage?.status === "pending" ? lastMessage.clientId : undefined;
 
@@ -34,6 +40,20 @@ export function MessageList({
   useEffect(() => {
     if (lastPendingId) listRef.current?.getNativeScrollRef()?.scrollToEnd();
   }, [lastPendingId]);
+
+  function recordPosition({
+    contentSize,
+    contentOffset,
+    layoutMeasurement,
+  }: NativeScrollEvent): void {
+    const distanceToEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
+    isAtEndRef.current = distanceToEnd <= END_THRESHOLD * layoutMeasurement.height;
+  }
+
+  // FlashList follows new messages, but not a resize by the keyboard or a taller composer.
+  function handleResize(): void {
+    if (isAtEndRef.current) listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+  }
 
   function loadOlderMessages(): void {
     if (history.hasNextPage && !history.isFetchingNextPage) void history.fetchNextPage();
@@ -55,19 +75,24 @@ export function MessageList({
     );
   }
   return (
-    <FlashList
-      ref={listRef}
-      data={messages}
-      // A clientId is unique only within one sender's messages.
-      keyExtractor={({ clientId, status }) => `${clientId}:${status === "received"}`}
-      getItemType={({ imageUrl }) => (imageUrl ? "photo" : "text")}
-      renderItem={({ item, index }) => <MessageRow message={item} previous={messages[index - 1]} />}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
-      // fetchNextPage would cancel a refetch, and with it the messages missed while disconnected.
-      onStartReached={history.isRefetching ? undefined : loadOlderMessages}
-      ListHeaderComponent={<NextPageStatus query={history} />}
-      keyboardShouldPersistTaps="handled"
-    />
+    <Column flex onLayout={handleResize}>
+      <FlashList
+        ref={listRef}
+        data={messages}
+        // A clientId is unique only within one sender's messages.
+        keyExtractor={({ clientId, status }) => `${clientId}:${status === "received"}`}
+        getItemType={({ imageUrl }) => (imageUrl ? "photo" : "text")}
+        renderItem={({ item, index }) => (
+          <MessageRow message={item} previous={messages[index - 1]} />
+        )}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        // fetchNextPage would cancel a refetch, and with it the messages missed while disconnected.
+        onStartReached={history.isRefetching ? undefined : loadOlderMessages}
+        ListHeaderComponent={<NextPageStatus query={history} />}
+        onScroll={(event) => recordPosition(event.nativeEvent)}
+        keyboardShouldPersistTaps="handled"
+      />
+    </Column>
   );
 }
 

@@ -1,15 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import type { ThreadHeaderPublic, ThreadPublic } from "@/api/generated";
 import { getServerTime } from "@/api/serverTime";
 import { MESSAGE_STATUS_ICONS } from "@/components/chat/MessageStatus";
 import { SubjectPhoto } from "@/components/chat/SubjectPhoto";
+import { UnreadBadge } from "@/components/chat/UnreadBadge";
 import { AppPressable } from "@/components/ui/AppPressable";
 import { AppText } from "@/components/ui/AppText";
-import { CountBadge } from "@/components/ui/Badge";
 import { Icon } from "@/components/ui/Icon";
 import { Column, Row } from "@/components/ui/Layout";
 import { spacing } from "@/constants/theme";
@@ -76,11 +76,7 @@ export function ThreadRow({ thread }: ThreadRowProps): ReactElement {
             >
               {text || t("chat.photo")}
             </AppText>
-            {isUnread && (
-              <View aria-label={t("chat.list.unread", { count: unreadCount })}>
-                <CountBadge count={unreadCount} />
-              </View>
-            )}
+            <UnreadBadge count={unreadCount} />
           </Row>
         </Column>
       </Row>

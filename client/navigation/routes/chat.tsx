@@ -1,4 +1,4 @@
-import { UnreadMessagesBadge } from "@/components/chat/UnreadMessagesBadge";
+import { TotalUnreadBadge } from "@/components/chat/UnreadBadge";
 import { Stack } from "@/navigation/Stack";
 import type { TabDefinition } from "@/navigation/types";
 import { BlockedPeopleScreen } from "@/screens/chat/BlockedPeopleScreen";
@@ -12,7 +12,7 @@ export const chatTabs: TabDefinition[] = [
     labelKey: "tabs.chats",
     icon: "chatbubbles-outline",
     selectedIcon: "chatbubbles",
-    Badge: UnreadMessagesBadge,
+    Badge: TotalUnreadBadge,
   },
 ];
 
