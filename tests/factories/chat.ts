@@ -16,6 +16,13 @@ export function buildSubject(overrides: Partial<SubjectPublic> = {}): SubjectPub
   };
 }
 
+export const RIDE_SUBJECT = buildSubject({
+  type: "ride",
+  id: "ride-1",
+  listingType: null,
+  listingStatus: null,
+});
+
 export function buildThread(overrides: Partial<ThreadPublic> = {}): ThreadPublic {
   return {
     id: "thread-1",
