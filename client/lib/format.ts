@@ -22,7 +22,7 @@ export interface Formatter {
 }
 
 const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
+export const DAY_MS = 24 * 60 * MINUTE_MS;
 const MAX_RELATIVE_DAYS = 6;
 // The Pashto locale groups with a dot, which local readers take for a decimal point.
 const NUMBER_FORMAT = new Intl.NumberFormat("en-US", { maximumFractionDigits: 1 });

@@ -116,7 +116,7 @@ async def test_earliest_due_request_is_listed_first(admin, customer, other_user,
 
     requests = get_items(await admin.get("/admin/deletion-requests"))
 
-    assert [request["user"]["name"] for request in requests] == [other_user.name, customer.name]
+    assert [request["name"] for request in requests] == [other_user.name, customer.name]
 
 
 async def test_withdrawn_request_cannot_be_completed(admin, customer):

@@ -2,5 +2,5 @@ from rawan.account_deletion.schemas import DeletionRequestPublic
 from rawan.admin.schemas import ContactPublic
 
 
-class AdminDeletionRequestPublic(DeletionRequestPublic):
-    user: ContactPublic
+class AdminDeletionRequestPublic(DeletionRequestPublic, ContactPublic):
+    pass

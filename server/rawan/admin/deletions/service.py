@@ -58,4 +58,4 @@ async def complete_deletion_request(transaction: Transaction, admin: User, user_
 def _build_request_public(user: User) -> AdminDeletionRequestPublic:
     assert user.deletion_requested_at is not None
     request = build_deletion_request(user.deletion_requested_at)
-    return AdminDeletionRequestPublic(**dict(request), user=build_contact(user))
+    return AdminDeletionRequestPublic(**dict(request), **dict(build_contact(user)))

@@ -13,7 +13,7 @@ class AdminDriverQuery(PageQuery):
 
 
 class AdminDriverSummaryPublic(Schema):
-    user_id: UUID
+    id: UUID
     name: str
     photo_url: str | None
     vehicle_type: VehicleType

@@ -102,5 +102,5 @@ def _build_summary(
     driver: DriverProfile, name: str, photo_id: UUID | None
 ) -> AdminDriverSummaryPublic:
     return AdminDriverSummaryPublic(
-        **driver.model_dump(), name=name, photo_url=build_photo_url(photo_id)
+        **driver.model_dump(), id=driver.user_id, name=name, photo_url=build_photo_url(photo_id)
     )

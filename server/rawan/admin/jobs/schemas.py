@@ -60,6 +60,7 @@ class AdminOrderPublic(JobDetailBase):
     restaurant_phone: str
     lines: list[OrderLine]
     note: str
+    subtotal: int
     delivery_fee: int
     total: int
     end_cause: OrderEndCause | None

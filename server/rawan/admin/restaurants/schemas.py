@@ -8,6 +8,7 @@ class AdminRestaurantQuery(PageQuery):
 
 
 class AdminRestaurantPublic(OwnRestaurantPublic):
+    thumbnail_url: str | None
     owner_name: str
     owner_phone: str | None
 

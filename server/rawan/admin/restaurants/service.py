@@ -21,6 +21,7 @@ from rawan.notifications.service import notify_user
 from rawan.orders.cancellation import lock_orders_before_pickup
 from rawan.orders.lifecycle import abort_order
 from rawan.orders.schemas import OrderEndCause
+from rawan.photos.urls import build_photo_url
 from rawan.restaurants.menu import build_menu_item_public, list_menu_items
 from rawan.restaurants.models import Restaurant, RestaurantStatus
 from rawan.restaurants.service import (
@@ -125,6 +126,7 @@ async def _get_restaurant_and_owner(
 def _build_restaurant_public(restaurant: Restaurant, owner: User) -> AdminRestaurantPublic:
     return AdminRestaurantPublic(
         **dict(build_own_restaurant_public(restaurant)),
+        thumbnail_url=build_photo_url(restaurant.photo_id),
         owner_name=owner.name,
         owner_phone=owner.phone,
     )

@@ -1,0 +1,68 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { ContactPublic } from "@/api/generated";
+import { Avatar } from "@/components/ui/Avatar";
+import { IconButton } from "@/components/ui/IconButton";
+import { Column, Row } from "@/components/ui/Layout";
+import { ListRow } from "@/components/ui/ListRow";
+import { useContactName } from "@/hooks/admin/useContactName";
+import { useFormatter } from "@/hooks/useFormatter";
+import { useLinks } from "@/hooks/useLinks";
+import { formatPhone } from "@/lib/format";
+
+interface ContactRowProps {
+  contact: Pick<ContactPublic, "id" | "name" | "phone"> & Partial<ContactPublic>;
+  /** The person's part in the record on screen, such as "Driver". */
+  caption?: string;
+}
+
+/** A person, with a link to their account and a button that calls them. */
+export function ContactRow({ contact, caption }: ContactRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const { joinParts } = useFormatter();
+  const name = useContactName()(contact);
+  const status = contact.isSuspended ? joinParts(caption, t("admin.statuses.suspended")) : caption;
+  return (
+    <Row gap="sm">
+      <Column flex>
+        <ListRow
+          leading={<Avatar name={contact.name} photoUrl={contact.photoUrl} size={40} />}
+          title={name}
+          subtitle={[status, contact.phone && formatPhone(contact.phone)]
+            .filter(Boolean)
+            .join("\n")}
+          hasChevron={false}
+          onPress={() => navigate("AdminUser", { userId: contact.id })}
+        />
+      </Column>
+      {contact.phone ? <CallButton name={name} phone={contact.phone} /> : null}
+    </Row>
+  );
+}
+
+export function RestaurantPhoneRow({ name, phone }: { name: string; phone: string }): ReactElement {
+  return (
+    <ListRow
+      icon="storefront"
+      title={name}
+      subtitle={formatPhone(phone)}
+      trailing={<CallButton name={name} phone={phone} />}
+    />
+  );
+}
+
+export function CallButton({ name, phone }: { name: string; phone: string }): ReactElement {
+  const { t } = useTranslation();
+  const { openDialer } = useLinks();
+  return (
+    <IconButton
+      variant="tinted"
+      icon="call"
+      label={t("admin.call", { name })}
+      onPress={() => openDialer(phone)}
+    />
+  );
+}
