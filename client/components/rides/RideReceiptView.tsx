@@ -6,6 +6,7 @@ import { DriverCard } from "@/components/jobs/DriverCard";
 import { JobStatusBadge } from "@/components/jobs/JobStatusBadge";
 import { getCancellationText } from "@/components/rides/cancellationText";
 import { FareChangeNotice, FinalFareBreakdown } from "@/components/rides/FareDetails";
+import { RideHelpRows } from "@/components/rides/RideHelpRows";
 import { RideStops } from "@/components/rides/RideStops";
 import { StarRating, StarRatingInput } from "@/components/rides/StarRating";
 import { AppText } from "@/components/ui/AppText";
@@ -13,20 +14,14 @@ import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Divider } from "@/components/ui/Divider";
 import { Column, Row } from "@/components/ui/Layout";
-import { ListRow } from "@/components/ui/ListRow";
-import { RowGroup } from "@/components/ui/RowGroup";
 import { ScrollScreen } from "@/components/ui/Screen";
 import { StackHeader } from "@/components/ui/ScreenHeader";
 import { useRepeatRequest } from "@/hooks/rides/useRepeatRequest";
 import { useRateRide } from "@/hooks/rides/useRideMutations";
 import { useFormatter } from "@/hooks/useFormatter";
-import { useLinks } from "@/hooks/useLinks";
-import { useServiceInfo } from "@/hooks/useServiceInfo";
 
 export function RideReceiptView({ ride }: { ride: RidePublic }): ReactElement {
   const { t } = useTranslation();
-  const { openDialer } = useLinks();
-  const { supportPhone } = useServiceInfo();
   const openRequest = useRepeatRequest(ride);
   const isCompleted = ride.status === "completed";
   return (
@@ -45,14 +40,7 @@ export function RideReceiptView({ ride }: { ride: RidePublic }): ReactElement {
       )}
       <FareChangeNotice ride={ride} />
       {isCompleted && <FinalFareBreakdown ride={ride} />}
-      <RowGroup>
-        <ListRow
-          icon="headset"
-          title={t("rides.receipt.support")}
-          subtitle={t("rides.receipt.supportHint")}
-          onPress={() => openDialer(supportPhone)}
-        />
-      </RowGroup>
+      <RideHelpRows driverId={ride.driverId} />
     </ScrollScreen>
   );
 }
