@@ -60,12 +60,13 @@ export function buildFormValues(listing: ListingPublic): ListingFormValues {
 }
 
 export function buildListingBody(
-  { photos, category, price, location, ...fields }: ListingFormValues,
+  { photos, category, price, priceNote, serviceArea, location, ...fields }: ListingFormValues,
   defaultLocation: Place,
 ): ListingUpdate {
   const { lat, lng } = location ?? defaultLocation;
   return {
     ...fields,
+    ...(fields.type === "service" && { priceNote, serviceArea }),
     photoIds: photos.flatMap((photo) => photo.id ?? []),
     category: category ?? "other",
     price: price.trim() || null,

@@ -4,7 +4,7 @@ import type { ListingPublic } from "@/api/generated";
 import { getThumbnailUrl } from "@/lib/listings";
 import { SADDAR } from "@tests/factories/places";
 import type { TestUser } from "@tests/support/devServer";
-import { fillField, pressButton } from "@tests/support/interactions";
+import { fillField, pressButton, pressControl } from "@tests/support/interactions";
 import { openScreen } from "@tests/support/renderApp";
 
 import { createConnectedDevice, renderAppAs, setUpServer } from "./support";
@@ -131,6 +131,21 @@ it("removes a listing from the feed when its owner deletes it", async () => {
   await pressButton("Delete listing");
 
   expect(await screen.findByText("Nothing for sale yet")).toBeVisible();
+});
+
+it("shows a deleted listing as removed when it is opened from an old chat", async () => {
+  const { id } = await createService("Plumber, same day");
+  const buyer = await server.createUser();
+  const message = { subject: { type: "listing", id }, text: "Can you come today?" };
+  await buyer.http.post("/messages", { ...message, clientId: crypto.randomUUID() });
+  await seller.http.delete(`/listings/${id}`);
+  await renderAppAs(server, buyer);
+  await pressControl("tab", /Chats/);
+  await pressButton(/Sohail Yousafzai/);
+
+  await pressButton(/Plumber, same day/);
+
+  expect(await screen.findByText("This listing was removed")).toBeVisible();
 });
 
 it("refuses an edit of a listing that was deleted meanwhile", async () => {

@@ -26,7 +26,7 @@ export function CategoryRow({ filters, onChange }: CategoryRowProps): ReactEleme
   );
 
   return (
-    <HorizontalScroll gap="md">
+    <HorizontalScroll>
       <CategoryTile
         label={t("market.filters.types.service")}
         illustration="wrench"

@@ -45,7 +45,6 @@ export function ListingDetails({ listing }: { listing: ListingPublic }): ReactEl
       <Row wrap gap="sm">
         <Chip icon="location-outline" label={formatListingLocation(t, formatter, listing)} />
         <Chip icon="time-outline" label={formatter.formatRelativeTime(listing.createdAt)} />
-        <Chip icon="pricetag-outline" label={t(`market.categories.${listing.category}`)} />
       </Row>
       {description ? (
         <AppText selectable align={descriptionDirection === direction ? "start" : "end"}>

@@ -1,8 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, ScrollView, StyleSheet, View } from "react-native";
-import { useSafeAreaFrame } from "react-native-safe-area-context";
+import {
+  type LayoutChangeEvent,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native";
 
 import type { ListingPublic } from "@/api/generated";
 import { PhotoCounter } from "@/components/photos/PhotoCounter";
@@ -16,13 +22,13 @@ import { useDirection } from "@/hooks/useLocale";
 import { createThemedStyles } from "@/hooks/useTheme";
 import { getThumbnailUrl } from "@/lib/listings";
 
-const SCREEN_HEIGHT_FRACTION = 0.42;
+const PHOTO_ASPECT_RATIO = 1.15;
 
 export function ListingGallery({ listing }: { listing: ListingPublic }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const { width, height } = useSafeAreaFrame();
+  const [width, setWidth] = useState(useWindowDimensions().width);
   const isSavingData = useIsSavingData();
   const [currentIndex, setCurrentIndex] = useState(0);
   const { photoUrls } = listing;
@@ -38,6 +44,11 @@ export function ListingGallery({ listing }: { listing: ListingPublic }): ReactEl
     );
   }
 
+  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
+    // A covered screen can report a width of 0.
+    if (nativeEvent.layout.width > 0) setWidth(nativeEvent.layout.width);
+  }
+
   function openViewer(initialIndex: number): void {
     const urls = photoUrls.map((url, index) =>
       isSavingData && index !== initialIndex ? getThumbnailUrl(url) : url,
@@ -46,7 +57,7 @@ export function ListingGallery({ listing }: { listing: ListingPublic }): ReactEl
   }
 
   return (
-    <View>
+    <View onLayout={handleLayout}>
       <View style={[styles.pager, mirrorStyle]}>
         <ScrollView
           horizontal
@@ -69,7 +80,7 @@ export function ListingGallery({ listing }: { listing: ListingPublic }): ReactEl
               <Photo
                 url={getThumbnailUrl(url)}
                 placeholder={illustration}
-                style={[styles.photo, { width, height: height * SCREEN_HEIGHT_FRACTION }]}
+                style={[styles.photo, { width, height: width / PHOTO_ASPECT_RATIO }]}
               >
                 {!isSavingData && index <= currentIndex && (
                   <Photo url={url} style={[StyleSheet.absoluteFill, styles.photo]} />

@@ -16,6 +16,8 @@ import type { PagedQuery } from "@/hooks/usePagedQuery";
 
 const CELL_PADDING = spacing.md / 2;
 const SKELETON_ROW_COUNT = 3;
+// FlashList renders twice this far past the first screen, and each rendered cell downloads a photo.
+const DRAW_DISTANCE = 125;
 
 interface ListingGridProps {
   query: PagedQuery<ListingSummaryPublic>;
@@ -45,6 +47,7 @@ export function ListingGrid({ query, emptyState, header }: ListingGridProps): Re
       <PagedList
         query={query}
         numColumns={2}
+        drawDistance={DRAW_DISTANCE}
         renderItem={renderListing}
         CellRendererComponent={GridCell}
         header={header}

@@ -2,19 +2,22 @@ import { Image } from "expo-image";
 import { type ReactElement, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet } from "react-native";
-import { useSafeAreaFrame } from "react-native-safe-area-context";
-import { fitContainer } from "react-native-zoom-toolkit";
+import { fitContainer, type Size } from "react-native-zoom-toolkit";
 
 import { buildImageSource } from "@/api/photos";
 import { Column } from "@/components/ui/Layout";
 import { StateView } from "@/components/ui/StateView";
 import { useTheme } from "@/hooks/useTheme";
 
+interface FullScreenPhotoProps {
+  url: string;
+  screenSize: Size<number>;
+}
+
 /** Takes the size of the fitted image, which the gallery uses as the bounds of a pan. */
-export function FullScreenPhoto({ url }: { url: string }): ReactElement {
+export function FullScreenPhoto({ url, screenSize }: FullScreenPhotoProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const frame = useSafeAreaFrame();
   const source = useMemo(() => buildImageSource(url), [url]);
   const [aspectRatio, setAspectRatio] = useState<number>();
   const [hasFailed, setHasFailed] = useState(false);
@@ -29,7 +32,7 @@ export function FullScreenPhoto({ url }: { url: string }): ReactElement {
     );
   }
   return (
-    <Column justify="center" style={fitContainer(aspectRatio ?? 1, frame)}>
+    <Column justify="center" style={fitContainer(aspectRatio ?? 1, screenSize)}>
       {aspectRatio === undefined && (
         <ActivityIndicator size="large" color={colors.text} aria-label={t("common.loading")} />
       )}

@@ -57,6 +57,8 @@ export function useListingPhotos(form: UseFormReturn<ListingFormValues>): Listin
     try {
       onProgress(0);
       const { id } = await uploadLocalPhoto(photoService, { uri, purpose: "listing", onProgress });
+      // Updating the form for a removed photo would store a discarded draft again.
+      if (!form.getValues("photos").some((photo) => photo.uri === uri)) return;
       updatePhotos((photos) =>
         photos.map((photo) => (photo.uri === uri ? { ...photo, id } : photo)),
       );

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { Gallery } from "react-native-zoom-toolkit";
+import { Gallery, type Size } from "react-native-zoom-toolkit";
 
 import { FullScreenPhoto } from "@/components/photos/FullScreenPhoto";
 import { PhotoCounter } from "@/components/photos/PhotoCounter";
@@ -23,14 +23,15 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<"PhotoViewe
   const insets = useSafeAreaInsets();
   const direction = useDirection();
   const [index, setIndex] = useState(initialIndex);
+  const [screenSize, setScreenSize] = useState<Size<number>>(useWindowDimensions());
 
   return (
     <ThemeContext value={DARK_THEME}>
-      <View style={styles.screen}>
+      <View onLayout={({ nativeEvent }) => setScreenSize(nativeEvent.layout)} style={styles.screen}>
         <LightStatusBar />
         <Gallery
           data={urls}
-          renderItem={renderPhoto}
+          renderItem={(url) => <FullScreenPhoto url={url} screenSize={screenSize} />}
           initialIndex={initialIndex}
           windowSize={MOUNTED_PHOTO_COUNT}
           gap={spacing.lg}
@@ -50,10 +51,6 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<"PhotoViewe
       </View>
     </ThemeContext>
   );
-}
-
-function renderPhoto(url: string): ReactElement {
-  return <FullScreenPhoto url={url} />;
 }
 
 const styles = StyleSheet.create({
