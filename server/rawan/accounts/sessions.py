@@ -1,7 +1,7 @@
 """Session rows and the JWTs that name them."""
 
 from dataclasses import dataclass
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import UUID
 
 import jwt
@@ -10,6 +10,7 @@ from sqlmodel import col, delete, select
 
 from rawan.accounts.models import AuthSession, SocketConnection, User
 from rawan.core.errors import UnauthorizedError
+from rawan.core.settings import Settings
 from rawan.runtime.transaction import Transaction
 
 SESSION_LIFETIME = timedelta(days=90)
@@ -27,16 +28,21 @@ def create_session_token(transaction: Transaction, user: User) -> str:
         user_id=user.id, created_at=transaction.now, expires_at=transaction.now + SESSION_LIFETIME
     )
     transaction.session.add(auth_session)
-    claims = {"sid": str(auth_session.id), "exp": auth_session.expires_at}
-    return jwt.encode(claims, _load_jwt_key(transaction), JWT_ALGORITHM)
+    return encode_session_token(
+        transaction.runtime.settings, auth_session.id, auth_session.expires_at
+    )
+
+
+def encode_session_token(settings: Settings, auth_session_id: UUID, expires_at: datetime) -> str:
+    claims = {"sid": str(auth_session_id), "exp": expires_at}
+    return jwt.encode(claims, _load_jwt_key(settings), JWT_ALGORITHM)
 
 
 async def authenticate_token(transaction: Transaction, token: str) -> Identity:
+    key = _load_jwt_key(transaction.runtime.settings)
     try:
         # The session row decides expiry, against the transaction's clock.
-        claims = jwt.decode(
-            token, _load_jwt_key(transaction), [JWT_ALGORITHM], options={"verify_exp": False}
-        )
+        claims = jwt.decode(token, key, [JWT_ALGORITHM], options={"verify_exp": False})
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError(f"token is invalid: {type(error).__name__}") from error
     return await authenticate_session(transaction, UUID(claims["sid"]))
@@ -76,5 +82,5 @@ async def _revoke_sessions(transaction: Transaction, condition: ColumnElement[bo
     await transaction.session.exec(delete(AuthSession).where(condition))
 
 
-def _load_jwt_key(transaction: Transaction) -> jwt.Key:
-    return jwt.Key.load(transaction.runtime.settings.jwt_secret.get_secret_value(), JWT_ALGORITHM)
+def _load_jwt_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.load(settings.jwt_secret.get_secret_value(), JWT_ALGORITHM)

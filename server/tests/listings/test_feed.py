@@ -1,7 +1,7 @@
 import pytest
 from sqlmodel import select
 
-from benchmarks.feed_data import insert_listings
+from benchmarks.dataset.listings import insert_listings
 from rawan.core.pagination import encode_cursor
 from rawan.listings import service
 from rawan.listings.models import Listing
