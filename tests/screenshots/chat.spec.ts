@@ -1,3 +1,6 @@
+import { randomUUID } from "node:crypto";
+
+import { QISSA_KHWANI, SADDAR } from "@tests/factories/places";
 import { clickButton, getButton, getVisibleText, test } from "@tests/support/browserFixtures";
 import { attachPhoto, openThread, sendText } from "@tests/support/chatPage";
 import { postMessage, postService } from "@tests/support/chatRequests";
@@ -83,4 +86,41 @@ test("blocks", async ({ openApp, server }) => {
   await clickButton(page, "Unblock");
   await getVisibleText(page, "No one is blocked").waitFor();
   await captureScreen(page, "blocked-people-empty");
+});
+
+test.describe("with dispatch", () => {
+  test.use({ serverOptions: { hasWorker: true } });
+
+  test("ride thread", async ({ openApp, server }) => {
+    const [customer, driver] = [
+      await server.createUser(),
+      await server.signIn(LOGIN_PHONES.carDriver),
+    ];
+    const driverPage = await openApp({ user: driver, mode: "driver" });
+    await clickButton(driverPage, "Go online");
+    await getVisibleText(driverPage, "You are online").waitFor();
+    const stops = { pickup: SADDAR, dropoff: QISSA_KHWANI };
+    const { options } = (await customer.http.post("/rides/estimate", stops)).data;
+    const booking = {
+      clientId: randomUUID(),
+      vehicleType: "car",
+      expectedFare: options[1].fareEstimate,
+    };
+    const { id } = (await customer.http.post("/rides", { ...booking, ...stops })).data;
+    await clickButton(driverPage, /^Accept/);
+    await clickButton(driverPage, "Chat");
+    const page = await openApp({ user: customer });
+    await clickButton(driverPage, "I am on my way");
+    await driverPage.getByRole("img", { name: "Sent" }).waitFor();
+    await captureScreen(driverPage, "thread-ride");
+
+    await clickButton(page, /Qissa Khwani/);
+    await getButton(page, "Chat").waitFor();
+    await captureScreen(page, "ride-chat-unread");
+    await clickButton(page, "Chat");
+    await page.getByRole("textbox", { name: "Message" }).waitFor();
+    await customer.http.post(`/rides/${id}/cancel`, {});
+    await getVisibleText(page, "This chat has ended").waitFor();
+    await captureScreen(page, "thread-read-only");
+  });
 });
