@@ -30,6 +30,8 @@ MAX_TRACE_SAMPLES = 10_000
 async def arrive_at_pickup(transaction: Transaction, user: User, ride_id: UUID) -> Ride:
     """Handle the driver's button, which can race with the automatic arrival."""
     ride = await lock_driver_ride(transaction, user, ride_id)
+    if ride.ended_at is not None:
+        raise InvalidTransitionError(f"ride {ride.id} is {ride.status}, so no driver can arrive")
     location = await transaction.session.get_one(DriverLocation, user.id)
     await record_arrival(transaction, ride, location)
     return ride
