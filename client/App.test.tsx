@@ -4,6 +4,7 @@ import { AxiosError } from "axios";
 import { AppState } from "react-native";
 
 import { useBrowseLocationStore } from "@/stores/browseLocation";
+import { resetUserStores } from "@/stores/persistence";
 import { buildNotification } from "@tests/factories/accounts";
 import { QISSA_KHWANI } from "@tests/factories/places";
 import type { FakeApi } from "@tests/support/FakeApi";
@@ -57,6 +58,15 @@ describe("a revoked session", () => {
 
     expect(screen.queryByText(QISSA_KHWANI.label)).toBeNull();
   });
+});
+
+it("ignores a token that an earlier install left in the keychain", async () => {
+  const { device } = arrangeSignedInUser();
+  await resetUserStores();
+
+  await renderApp(device);
+
+  expect(await screen.findByLabelText("Mobile number")).toBeVisible();
 });
 
 describe("connection", () => {

@@ -55,8 +55,8 @@ export async function uploadLocalPhoto(
 }
 
 /** Resolves a photo URL from the API, or a local URI, to an image source. */
-export function buildImageSource(url: string): ImageSource {
-  if (!url.startsWith("/")) return { uri: url };
+export function buildImageSource(photos: PhotoService, url: string): ImageSource {
+  if (!url.startsWith("/")) return { uri: photos.resolveUri(url) };
   const uri = getApiUrl() + url;
   if (url.startsWith(PUBLIC_PHOTO_PREFIX)) return { uri };
   return { uri, headers: { Authorization: getAuthorizationHeader() } };

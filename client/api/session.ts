@@ -9,6 +9,8 @@ import { dismissSheet } from "@/stores/sheet";
 const SIGN_OUT_REQUEST_OPTIONS = { throwOnError: false, timeout: 4000 };
 
 export async function restoreSession(services: AppServices): Promise<void> {
+  // The iOS keychain outlives an uninstall, and a fresh install must not use its token.
+  if (useAccountStore.getState().phone === null) return;
   useSessionStore.setState({ token: await services.tokenStorage.readToken() });
 }
 

@@ -1,7 +1,7 @@
 import type { TFunction } from "i18next";
 
 import type { Direction } from "@/constants/languages";
-import { isolateForeignText, isolateLeftToRight } from "@/lib/textDirection";
+import { isolateForeignText, isolateLeftToRight, markSentenceDirection } from "@/lib/textDirection";
 
 type DateInput = string | number | Date;
 
@@ -87,8 +87,9 @@ export function createFormatter(
 
   const joinParts: Formatter["joinParts"] = (...parts) => {
     const text = parts.flatMap((part) => (part ? isolateForeignText(part, direction) : []));
-    // The right-to-left mark sets the direction when every part is isolated or numeric.
-    return (direction === "rtl" ? "\u200F" : "") + text.join(" · ");
+    const sentence = text.join(" · ");
+    // Parts that start with digits have no letter to set a right-to-left direction.
+    return direction === "rtl" ? `\u200F${sentence}` : markSentenceDirection(sentence, direction);
   };
 
   return {

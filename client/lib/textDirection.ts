@@ -12,6 +12,12 @@ export function isolateLeftToRight(text: string): string {
   return `\u2066${text}\u2069`;
 }
 
+/** Text takes the direction of its first letter, so mark a sentence that starts with a name. */
+export function markSentenceDirection(sentence: string, direction: Direction): string {
+  if (!sentence.startsWith("\u2068")) return sentence;
+  return (direction === "rtl" ? "\u200F" : "\u200E") + sentence;
+}
+
 /** Stops `text` in another script from reordering the sentence of `direction` around it. */
 export function isolateForeignText(text: string, direction: Direction): string {
   const foreignScript = direction === "rtl" ? LATIN_SCRIPT : ARABIC_SCRIPT;

@@ -39,6 +39,7 @@ it("isolates a Latin name inside a right-to-left sentence", () => {
 });
 
 it("inserts a name that looks like markup or a placeholder as plain text", () => {
+  void i18n.changeLanguage("en");
   const name = "<b>{{name}}</b> & $t(home.whereTo)";
 
   expect(i18n.t("home.greeting", { name })).toBe(`Salaam, ${name}`);

@@ -1,9 +1,11 @@
 import { File, Paths } from "expo-file-system";
+import { Image } from "expo-image";
 import { launchImageLibraryAsync } from "expo-image-picker";
 
 import { resizeImage, type SourceImage } from "@/services/imageResizing";
 import { photos, storePhoto } from "@/services/photos";
 
+jest.mock("expo-image", () => ({ Image: { clearDiskCache: jest.fn() } }));
 jest.mock("expo-image-picker");
 jest.mock("@/services/imageResizing", () => ({ resizeImage: jest.fn() }));
 
@@ -70,6 +72,14 @@ it("rejects the upload of a missing photo", async () => {
   const result = photos.appendToForm(new NativeFormData(), "file", "file:///missing.jpg");
 
   await expect(result).rejects.toThrow("missing.jpg does not exist");
+});
+
+it("empties the image cache with the photos", () => {
+  jest.mocked(Image.clearDiskCache).mockClear();
+
+  photos.deleteAllPhotos();
+
+  expect(Image.clearDiskCache).toHaveBeenCalled();
 });
 
 it.each(["deletePhoto", "deleteAllPhotos"] as const)("%s removes the file", async (method) => {

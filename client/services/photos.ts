@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from "expo-file-system";
+import { Image } from "expo-image";
 import { launchImageLibraryAsync } from "expo-image-picker";
 
 import { resizeImage, type SourceImage } from "@/services/imageResizing";
@@ -47,9 +48,16 @@ async function appendToForm(form: FormData, fieldName: string, uri: string): Pro
   form.append(fieldName, { uri: file.uri, name: file.name, type: "image/jpeg" } as unknown as Blob);
 }
 
+function deleteAllPhotos(): void {
+  deleteIfExists(photoDirectory);
+  // The image cache holds the user's chat and licence photos.
+  void Image.clearDiskCache();
+}
+
 export const photos: PhotoService = {
   pickFromGallery,
   appendToForm,
+  resolveUri: (uri) => getStoredFile(uri).uri,
   deletePhoto: (uri) => deleteIfExists(getStoredFile(uri)),
-  deleteAllPhotos: () => deleteIfExists(photoDirectory),
+  deleteAllPhotos,
 };

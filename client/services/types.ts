@@ -54,6 +54,8 @@ export interface LocationService {
 export interface PhotoService {
   pickFromGallery: (maxCount: number) => Promise<string[]>;
   appendToForm: (form: FormData, fieldName: string, uri: string) => Promise<void>;
+  /** Returns the URI under which the photo can be displayed now. */
+  resolveUri: (uri: string) => string;
   deletePhoto: (uri: string) => void;
   deleteAllPhotos: () => void;
 }

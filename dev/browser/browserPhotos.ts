@@ -14,6 +14,7 @@ export const browserPhotos: PhotoService = {
   appendToForm: async (form, fieldName, uri) => {
     form.append(fieldName, await (await fetch(uri)).blob(), "photo.jpg");
   },
+  resolveUri: (uri) => uri,
   deletePhoto: () => undefined,
   deleteAllPhotos: () => undefined,
 };

@@ -79,6 +79,8 @@ export async function captureFallbackStates(
 async function applyVariant(page: Page, { locale, colorScheme, viewport }: Variant) {
   await page.setViewportSize(viewport);
   await page.emulateMedia({ colorScheme });
+  // The page learns of a new size and colour scheme only in its next frame.
+  await page.evaluate(() => new Promise(requestAnimationFrame));
   await page.evaluate((newLocale) => window.rawanPreview?.setLocale?.(newLocale), locale);
   await page.waitForTimeout(SETTLE_TIME_MS);
 }

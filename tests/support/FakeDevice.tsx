@@ -68,6 +68,7 @@ export class FakeDevice {
     photos: {
       pickFromGallery: jest.fn(async (maxCount) => this.galleryUris.slice(0, maxCount)),
       appendToForm: async (form, fieldName, uri) => form.append(fieldName, uri),
+      resolveUri: (uri) => uri,
       deletePhoto: jest.fn(),
       deleteAllPhotos: jest.fn(),
     },

@@ -7,17 +7,10 @@ import type {
   OrderPublic,
   RidePublic,
 } from "@/api/generated";
-import { persistOptions } from "@/api/queryPersistence";
 import type { AppMode } from "@/stores/session";
 import { buildDriverProfile, buildEarningsSummary } from "@tests/factories/drivers";
 import { buildAcceptedRide } from "@tests/factories/rides";
 import { arrangeSignedInUser } from "@tests/support/signedInApp";
-
-// The persister throttles its writes, so it could otherwise store the previous test's job.
-beforeEach(() => {
-  const clientState = { queries: [], mutations: [] };
-  void persistOptions.persister.persistClient({ timestamp: 0, buster: "", clientState });
-});
 
 interface DriverOptions extends Partial<DriverAssignmentPublic> {
   mode?: AppMode;

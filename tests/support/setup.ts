@@ -4,6 +4,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { cleanupAsync, configure } from "@testing-library/react-native";
 
 import { queryClient } from "@/api/queryClient";
+import { persistOptions } from "@/api/queryPersistence";
 import { recordServerTime } from "@/api/serverTime";
 import { useConnectionStore } from "@/stores/connection";
 import { resetUserStores } from "@/stores/persistence";
@@ -26,6 +27,9 @@ beforeEach(async () => {
   useSheetStore.setState({ sheet: null });
   hideToast();
   recordServerTime(Date.now());
+  // The persister throttles its writes, so it could otherwise store the previous test's cache.
+  const clientState = { queries: [], mutations: [] };
+  void persistOptions.persister.persistClient({ timestamp: 0, buster: "", clientState });
   await resetUserStores();
   await AsyncStorage.clear();
 });

@@ -9,6 +9,8 @@ import { Icon } from "@/components/ui/Icon";
 import { Column, Row } from "@/components/ui/Layout";
 import { useFormatter } from "@/hooks/useFormatter";
 
+const NO_BREAK_SPACE = "\u00A0";
+
 interface DriverCardProps {
   driver: DriverCardPublic;
   /** Replaces the framed plate, which then follows the vehicle as text. */
@@ -31,7 +33,7 @@ export function DriverCard({ driver, trailing }: DriverCardProps): ReactElement 
             {joinParts(
               driver.rating?.toFixed(1) ?? t("jobs.newDriver"),
               `${driver.vehicleColor} ${driver.vehicleModel}`.trim(),
-              trailing ? driver.plate : null,
+              trailing ? driver.plate.replaceAll(" ", NO_BREAK_SPACE) : null,
             )}
           </AppText>
         </Row>

@@ -1,12 +1,12 @@
 import { Image } from "expo-image";
-import { type ReactElement, useMemo, useState } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet } from "react-native";
 import { fitContainer, type Size } from "react-native-zoom-toolkit";
 
-import { buildImageSource } from "@/api/photos";
 import { Column } from "@/components/ui/Layout";
 import { StateView } from "@/components/ui/StateView";
+import { useImageSource } from "@/hooks/photos/useImageSource";
 import { useTheme } from "@/hooks/useTheme";
 
 interface FullScreenPhotoProps {
@@ -18,7 +18,7 @@ interface FullScreenPhotoProps {
 export function FullScreenPhoto({ url, screenSize }: FullScreenPhotoProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const source = useMemo(() => buildImageSource(url), [url]);
+  const source = useImageSource(url);
   const [aspectRatio, setAspectRatio] = useState<number>();
   const [hasFailed, setHasFailed] = useState(false);
 

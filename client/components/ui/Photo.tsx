@@ -1,11 +1,11 @@
 import { Image } from "expo-image";
-import { type ReactElement, type ReactNode, useMemo } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
-import { buildImageSource } from "@/api/photos";
 import { Illustration } from "@/components/ui/Illustration";
 import type { IllustrationName } from "@/constants/illustrations";
 import { motion, radii } from "@/constants/theme";
+import { useImageSource } from "@/hooks/photos/useImageSource";
 import { createThemedStyles } from "@/hooks/useTheme";
 
 interface PhotoProps {
@@ -29,7 +29,7 @@ export function Photo({
   children,
 }: PhotoProps): ReactElement {
   const styles = useStyles();
-  const source = useMemo(() => (url ? buildImageSource(url) : null), [url]);
+  const source = useImageSource(url);
   return (
     <View style={[styles.frame, placeholder && styles.placeholder, style]}>
       {placeholder && <Illustration name={placeholder} size={40} />}
