@@ -30,6 +30,8 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<"PhotoViewe
       <View onLayout={({ nativeEvent }) => setScreenSize(nativeEvent.layout)} style={styles.screen}>
         <LightStatusBar />
         <Gallery
+          // A mounted gallery misplaces its photos when `rtl` changes.
+          key={direction}
           data={urls}
           renderItem={(url) => <FullScreenPhoto url={url} screenSize={screenSize} />}
           initialIndex={initialIndex}
