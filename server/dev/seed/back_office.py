@@ -28,7 +28,11 @@ DRIVER_APPLICANTS = [
         "Junaid Orakzai",
         Vehicle(VehicleType.CAR, "Suzuki Mehran", "Grey", "LEA 1234"),
     ),
-    ("+923010000008", "شاہد مومند", Vehicle(VehicleType.BIKE, "Honda CD 70", "Black", "FM 7710")),
+    (
+        "+923010000008",
+        "Shahid Mohmand",
+        Vehicle(VehicleType.BIKE, "Honda CD 70", "Black", "FM 7710"),
+    ),
 ]
 
 
