@@ -7,7 +7,8 @@ import { DRIVER_START } from "@tests/support/rideActions";
 
 const PHONE = "0333 9876543";
 
-test.use({ serverOptions: { hasWorker: true } });
+// Without a GPU, animations over a street-level map can delay Accept past the 20 s offer timeout.
+test.use({ serverOptions: { hasWorker: true }, contextOptions: { reducedMotion: "reduce" } });
 
 /** Takes the first result, whose spelling depends on the region. */
 async function choosePlace(page: Page, searchText: string) {
