@@ -1,27 +1,12 @@
 import path from "node:path";
 
-import type { Locator, Page } from "@playwright/test";
+import { expect, type Locator, type Page } from "@playwright/test";
+
+import { DEFAULT_VARIANT, type Variant, VARIANTS } from "./variants";
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, "../../build/screenshots");
 const SETTLE_TIME_MS = 450;
-const LARGE_PHONE = { width: 390, height: 844 };
-const SMALL_PHONE = { width: 360, height: 640 };
-
-const ALL_VARIANTS = [LARGE_PHONE, SMALL_PHONE].flatMap((viewport) =>
-  (["light", "dark"] as const).flatMap((colorScheme) =>
-    (["en", "ur", "ps"] as const).map((locale) => ({ locale, colorScheme, viewport })),
-  ),
-);
-
-type Variant = (typeof ALL_VARIANTS)[number];
-
-const DEFAULT_VARIANT: Variant = { locale: "en", colorScheme: "light", viewport: LARGE_PHONE };
-const QUICK_VARIANTS: Variant[] = [
-  DEFAULT_VARIANT,
-  { locale: "ps", colorScheme: "light", viewport: SMALL_PHONE },
-  { locale: "ur", colorScheme: "dark", viewport: LARGE_PHONE },
-];
-const variants = process.env.SCREENSHOT_VARIANTS === "quick" ? QUICK_VARIANTS : ALL_VARIANTS;
+const MIN_TOUCH_TARGET = 44;
 
 /** Saves the current screen in each language, colour scheme and size, and their contact sheet. */
 export async function captureScreen(
@@ -30,15 +15,17 @@ export async function captureScreen(
   prepareVariant?: () => Promise<void>,
 ) {
   const images: Buffer[] = [];
-  for (const variant of variants) {
+  for (const variant of VARIANTS) {
     await applyVariant(page, variant);
     await prepareVariant?.();
-    const fileName = `${variant.locale}-${variant.colorScheme}-${variant.viewport.width}.png`;
+    const { locale, colorScheme, viewport, textScale } = variant;
+    const fileName = `${locale}-${colorScheme}-${viewport.width}${textScale ? "-large-text" : ""}.png`;
     images.push(await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, name, fileName) }));
   }
   await applyVariant(page, DEFAULT_VARIANT);
   await prepareVariant?.();
   await saveContactSheet(page, name, images);
+  expect.soft(await listSmallControls(page), `touch targets on ${name}`).toEqual([]);
 }
 
 /** Captures the sheet or form error that `control` produces, clicking it in each language. */
@@ -76,13 +63,28 @@ export async function captureFallbackStates(
   await page.context().setOffline(false);
 }
 
-async function applyVariant(page: Page, { locale, colorScheme, viewport }: Variant) {
+async function applyVariant(page: Page, { locale, colorScheme, viewport, textScale = 1 }: Variant) {
+  // Text elements have dir="auto". Icons do too, but they are hidden and do not scale on a phone.
+  await page.addStyleTag({ content: `[dir="auto"]:not([aria-hidden]) { zoom: ${textScale}; }` });
   await page.setViewportSize(viewport);
   await page.emulateMedia({ colorScheme });
   // The page learns of a new size and colour scheme only in its next frame.
   await page.evaluate(() => new Promise(requestAnimationFrame));
   await page.evaluate((newLocale) => window.rawanPreview?.setLocale?.(newLocale), locale);
   await page.waitForTimeout(SETTLE_TIME_MS);
+}
+
+function listSmallControls(page: Page) {
+  const controls = page.locator("[role=button], [role=radio], [role=switch], [role=tab]");
+  return controls
+    .filter({ visible: true })
+    .evaluateAll(
+      (elements: HTMLElement[], minSize) =>
+        elements
+          .filter((element) => Math.min(element.offsetWidth, element.offsetHeight) < minSize)
+          .map((element) => element.ariaLabel ?? element.textContent),
+      MIN_TOUCH_TARGET,
+    );
 }
 
 async function saveContactSheet(page: Page, name: string, images: Buffer[]) {
