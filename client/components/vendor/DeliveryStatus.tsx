@@ -85,18 +85,14 @@ function CourierSearchNotice({ searchAt, expiresAt }: CourierSearchNoticeProps):
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
   const isSearching = useSecondsUntil(searchAt) === 0;
-  if (expiresAt) {
-    return (
-      <Notice
-        icon="bicycle"
-        message={t("vendor.courier.deadline", { time: formatTime(expiresAt) })}
-      />
-    );
+
+  function getMessage(): string {
+    if (expiresAt) return t("vendor.courier.deadline", { time: formatTime(expiresAt) });
+    if (isSearching) return t("vendor.courier.searching");
+    return t("vendor.courier.scheduled", { time: formatTime(searchAt) });
   }
-  const message = isSearching
-    ? t("vendor.courier.searching")
-    : t("vendor.courier.scheduled", { time: formatTime(searchAt) });
-  return <Notice tone="neutral" icon="bicycle" message={message} />;
+
+  return <Notice tone="neutral" icon="bicycle" message={getMessage()} />;
 }
 
 function CallButton({
