@@ -23,13 +23,14 @@ export function BoardHeader(): ReactElement {
       subtitle={joinParts(
         t(restaurant.isOpen ? "vendor.board.open" : "vendor.board.closed"),
         sales &&
+          sales.orderCount > 0 &&
           t("vendor.board.sales", { amount: formatRupees(sales.amount), count: sales.orderCount }),
       )}
       action={
         <Toggle
           label={t("vendor.board.openToggle")}
           value={restaurant.isOpen}
-          disabled={!isOnline || setOpen.isPending}
+          disabled={!isOnline || setOpen.isPending || restaurant.status !== "approved"}
           onChange={setOpen.mutate}
         />
       }

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import type { OrderPublic, Place } from "@/api/generated";
 import { JobChatButton } from "@/components/chat/JobChatButton";
 import { DriverCard } from "@/components/jobs/DriverCard";
+import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Divider } from "@/components/ui/Divider";
 import { IconButton } from "@/components/ui/IconButton";
@@ -29,19 +30,15 @@ export function DeliveryStatus({ order }: { order: OrderPublic }): ReactElement 
   return (
     <>
       <Divider />
-      <DriverCard
-        driver={courier}
-        trailing={<CallButton label={t("vendor.courier.call")} phone={courier.phone} />}
-      />
-      <Notice
-        tone="success"
-        icon="bicycle"
-        message={
-          order.status === "on_the_way"
+      <DriverCard driver={courier} />
+      <Row>
+        <AppText variant="small" color="textSecondary" flex>
+          {order.status === "on_the_way"
             ? t("vendor.courier.delivering")
-            : t("vendor.courier.coming", { amount: formatRupees(order.vendorAmount) })
-        }
-      />
+            : t("vendor.courier.coming", { amount: formatRupees(order.vendorAmount) })}
+        </AppText>
+        <CallButton label={t("vendor.courier.call")} phone={courier.phone} />
+      </Row>
     </>
   );
 }
