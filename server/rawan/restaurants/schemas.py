@@ -3,12 +3,13 @@ from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, computed_field
 
 from rawan.core.fields import Name, Note, ParsePrice, Phone, SearchQuery
 from rawan.core.pagination import PageQuery
 from rawan.core.schemas import Schema
 from rawan.geo.schemas import Latitude, Longitude, Place
+from rawan.photos.schemas import PhotoSize
 from rawan.restaurants.models import RestaurantStatus
 
 DEFAULT_DELIVERY_RADIUS_KM = 7
@@ -98,6 +99,10 @@ class RestaurantPublic(RestaurantSummary):
     delivery_radius_km: int
     distance_km: float | None = Field(description="null if the request has no position")
     is_in_range: bool | None
+
+    @computed_field
+    def thumbnail_url(self) -> str | None:
+        return self.photo_url and self.photo_url.replace(PhotoSize.FULL, PhotoSize.THUMBNAIL)
 
 
 class MenuItemUpdate(Schema):

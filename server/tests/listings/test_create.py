@@ -19,6 +19,15 @@ async def test_item_with_two_photos_appears_in_the_feed_with_its_cover(seller, c
     assert [item["thumbnailUrl"] for item in items] == [photos[0]["thumbnailUrl"]]
 
 
+async def test_detail_has_a_thumbnail_for_each_photo(seller, create_listing):
+    photos = [await upload_photo(seller) for _ in range(2)]
+    listing = await create_listing(photoIds=[photo["id"] for photo in photos])
+
+    detail = get_json(await seller.get(f"/listings/{listing['id']}"))
+
+    assert detail["thumbnailUrls"] == [photo["thumbnailUrl"] for photo in photos]
+
+
 @pytest.mark.parametrize(
     ("price", "expected"),
     [

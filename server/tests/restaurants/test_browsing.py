@@ -99,6 +99,14 @@ async def test_detail_reports_an_address_out_of_range(customer, vendor):
     assert get_json(response)["isInRange"] is False
 
 
+async def test_detail_has_the_thumbnail_of_the_card(customer, vendor):
+    (card,) = get_items(await request_restaurants(customer))
+
+    detail = get_json(await customer.get(f"/restaurants/{vendor.restaurant_id}"))
+
+    assert detail["thumbnailUrl"] == card["photoUrl"]
+
+
 async def test_detail_without_a_position_has_no_distance(customer, vendor):
     response = await customer.get(f"/restaurants/{vendor.restaurant_id}")
 
