@@ -16,7 +16,7 @@ async def test_validation_error_names_the_field_and_its_limit(customer):
 async def test_error_message_follows_accept_language(anonymous):
     response = await anonymous.get("/users/me", headers={"Accept-Language": "ps"})
 
-    assert response.json() == {"code": "unauthorized", "message": "مهرباني وکړئ، بیا ننوځئ."}
+    assert response.json() == {"code": "unauthorized", "message": "بیا ساین اِن وکړئ."}
 
 
 async def test_unknown_path_has_an_error_body(anonymous):

@@ -62,7 +62,7 @@ async def test_notification_uses_the_language_of_its_recipient(create_user, driv
     await apply_ride_actions(driver, ride, "accept")
 
     [notification] = socket_events.list_payloads(customer, "notification:new")
-    assert notification["title"] == "ستاسو ډرایور را روان دی"
+    assert notification["title"] == "ستاسو ډرایور په لاره دی"
 
 
 async def test_repeated_accept_notifies_once(customer, driver, create_ride):
