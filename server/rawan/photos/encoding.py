@@ -3,7 +3,7 @@
 import io
 from typing import BinaryIO
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 
 from rawan.photos.errors import PhotoFormatError, PhotoResolutionError
 from rawan.photos.schemas import PhotoSize
@@ -21,7 +21,10 @@ def encode_photo(file: BinaryIO) -> dict[PhotoSize, bytes]:
     """Return an upright WebP image of each size."""
     try:
         image = _decode_image(file)
-    except (OSError, SyntaxError, ValueError) as error:
+    except PhotoResolutionError:
+        raise
+    except Exception as error:
+        # Pillow's parsers have no common exception type for a corrupt file.
         raise PhotoFormatError(f"image cannot be decoded: {type(error).__name__}") from error
 
     contents = {}
@@ -40,9 +43,18 @@ def _decode_image(file: BinaryIO) -> Image.Image:
             raise PhotoResolutionError(f"image size is {source.size}", megapixels=MAX_MEGAPIXELS)
         max_side = MAX_SIDE_PIXELS[PhotoSize.FULL]
         source.thumbnail((max_side, max_side))
-        upright = ImageOps.exif_transpose(source).convert("RGBA")
+        _apply_orientation(source)
+        upright = source.convert("RGBA")
 
     # A new image carries no metadata, and gives transparent areas a white background.
     image = Image.new("RGB", upright.size, "white")
     image.paste(upright, mask=upright)
     return image
+
+
+def _apply_orientation(image: Image.Image) -> None:
+    # exif_transpose serializes the remaining tags, and raises if one of them is malformed.
+    exif = image.getexif()
+    for tag in set(exif) - {ExifTags.Base.Orientation}:
+        del exif[tag]
+    ImageOps.exif_transpose(image, in_place=True)

@@ -1,7 +1,8 @@
 import io
+import struct
 
 import pytest
-from PIL import ExifTags, Image
+from PIL import ExifTags, Image, TiffTags
 
 from rawan.app import create_app
 from rawan.photos import service
@@ -33,7 +34,19 @@ async def test_photo_is_upright_and_resized(customer, camera_photo, size, expect
     assert (await download_image(customer, camera_photo, size)).size == expected
 
 
-async def test_photo_loses_its_tags(customer, camera_photo):
+async def test_malformed_tag_does_not_prevent_the_rotation(customer):
+    exif = Image.Exif()
+    exif.update({ExifTags.Base.Orientation: 6, ExifTags.Base.Make: "Phone"})
+    text_tag = struct.pack(">HH", ExifTags.Base.Make, TiffTags.ASCII)
+    malformed_tag = struct.pack(">HH", ExifTags.Base.XResolution, TiffTags.ASCII)
+    content = encode_image((64, 48), exif=exif.tobytes().replace(text_tag, malformed_tag))
+
+    photo = get_json(await post_photo(customer, content))
+
+    assert (await download_image(customer, photo, "full")).size == (48, 64)
+
+
+async def test_stored_photo_has_no_tags(customer, camera_photo):
     assert dict((await download_image(customer, camera_photo, "full")).getexif()) == {}
 
 
