@@ -79,4 +79,4 @@ async def download_chat_photo(
     photo_id: UUID, size: PhotoSize, transaction: TransactionDep, user: CurrentUser
 ) -> FileResponse:
     photo = await access.get_chat_photo(transaction, user, photo_id)
-    return build_private_response(transaction.runtime.settings, photo, size)
+    return await build_private_response(transaction.runtime.settings, photo, size)

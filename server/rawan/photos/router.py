@@ -33,4 +33,4 @@ async def download_photo(
     photo_id: UUID, size: PhotoSize, transaction: TransactionDep, user: CurrentUser
 ) -> FileResponse:
     photo = await service.get_readable_photo(transaction, user, photo_id)
-    return storage.build_private_response(transaction.runtime.settings, photo, size)
+    return await storage.build_private_response(transaction.runtime.settings, photo, size)

@@ -9,6 +9,7 @@ import aiofiles.os
 from anyio import to_thread
 from fastapi.responses import FileResponse
 
+from rawan.core.errors import NotFoundError
 from rawan.core.settings import Settings
 from rawan.photos.errors import StorageUnavailableError
 from rawan.photos.models import PRIVATE_PURPOSES, Photo
@@ -46,9 +47,13 @@ async def delete_photo_files(settings: Settings, photo: Photo) -> None:
             await aiofiles.os.remove(get_photo_path(settings, photo, size))
 
 
-def build_private_response(settings: Settings, photo: Photo, size: PhotoSize) -> FileResponse:
+async def build_private_response(settings: Settings, photo: Photo, size: PhotoSize) -> FileResponse:
+    path = get_photo_path(settings, photo, size)
+    # A restored backup can hold a row whose file was deleted while the backup ran.
+    if not await aiofiles.os.path.exists(path):
+        raise NotFoundError(f"photo {photo.id} has no {size} file")
     return FileResponse(
-        get_photo_path(settings, photo, size),
+        path,
         media_type="image/webp",
         headers={"Cache-Control": "private, max-age=86400"},
     )

@@ -58,7 +58,7 @@ async def test_recipient_downloads_a_photo_after_the_cleanup(
 
     response = await seller.get(photo_message["imageUrl"])
 
-    assert response.headers["content-type"] == "image/webp"
+    assert response.headers["content-type"] == "image/webp", response.text
 
 
 async def test_third_user_cannot_download_a_photo(other_user, photo_message):

@@ -4,9 +4,7 @@ import struct
 import pytest
 from PIL import ExifTags, Image, TiffTags
 
-from rawan.app import create_app
 from rawan.photos import service
-from tests.fixtures.clients import ApiClient
 from tests.support.photos import encode_image, post_photo, upload_photo
 from tests.support.responses import get_error_code, get_json
 
@@ -96,10 +94,10 @@ async def test_unwritable_storage_is_reported(runtime, customer):
     assert get_error_code(await post_photo(customer, encode_image())) == "storage_unavailable"
 
 
-async def test_public_photo_needs_no_token(runtime, customer):
+async def test_public_photo_needs_no_token(anonymous, customer):
     photo = await upload_photo(customer)
 
-    response = await ApiClient(create_app(runtime)).get(photo["thumbnailUrl"])
+    response = await anonymous.get(photo["thumbnailUrl"])
 
     assert Image.open(io.BytesIO(response.content)).format == "WEBP"
 
@@ -114,6 +112,14 @@ async def test_licence_photo_is_readable_by_an_admin(customer, admin):
     photo = await upload_photo(customer, "licence")
 
     assert (await admin.get(photo["url"])).status_code == 200
+
+
+async def test_private_photo_without_a_file_is_not_found(customer, list_stored_files):
+    photo = await upload_photo(customer, "licence")
+    for path in list_stored_files():
+        path.unlink()
+
+    assert get_error_code(await customer.get(photo["url"])) == "not_found"
 
 
 async def test_licence_photo_is_hidden_from_other_users(customer, other_user):
