@@ -7,6 +7,7 @@ from rawan.accounts.models import User
 from rawan.dispatch.assignments import withdraw_job
 from rawan.dispatch.deadlines import check_overdue
 from rawan.dispatch.transitions import check_transition
+from rawan.drivers.models import DriverLocation
 from rawan.rides.access import lock_customer_ride, lock_driver_ride, lock_ride
 from rawan.rides.errors import NoShowTooEarlyError, RideAlreadyStartedError
 from rawan.rides.models import (
@@ -19,6 +20,7 @@ from rawan.rides.models import (
 )
 from rawan.rides.search import restart_search
 from rawan.rides.status import announce_to_customer, change_status, notify_driver
+from rawan.rides.trace import is_at_pickup
 from rawan.rides.views import emit_ride_update
 from rawan.runtime.transaction import Transaction
 
@@ -60,9 +62,11 @@ async def cancel_ride_as_driver(
 async def report_no_show(transaction: Transaction, user: User, ride_id: UUID) -> Ride:
     ride = await lock_driver_ride(transaction, user, ride_id)
     _check_cancellable(ride)
-    if ride.no_show_at is None or transaction.now < ride.no_show_at:
+    location = await transaction.session.get_one(DriverLocation, user.id)
+    is_waiting = is_at_pickup(location, ride.pickup)
+    if not is_waiting or ride.no_show_at is None or transaction.now < ride.no_show_at:
         raise NoShowTooEarlyError(
-            f"no_show_at of ride {ride.id} is {ride.no_show_at}",
+            f"ride {ride.id}: no_show_at is {ride.no_show_at}, is_waiting is {is_waiting}",
             minutes=NO_SHOW_DELAY // timedelta(minutes=1),
         )
     await _cancel_ride(transaction, ride, RideActor.DRIVER, cause=RideCancelCause.NO_SHOW)

@@ -35,22 +35,24 @@ async def process_location_batch(
     is_newest = await save_location(transaction, user.id, samples[-1])
     if assignment is None:
         return
-    if assignment.job_type == JobType.RIDE:
-        await _track_ride(transaction, assignment, samples)
+    is_ride = assignment.job_type == JobType.RIDE
+    if is_ride and assignment.picked_up_at is not None:
+        await _append_trace(transaction, assignment.job_id, samples)
+    elif is_ride and is_newest:
+        await _detect_arrival(transaction, assignment, samples[-1])
     if is_newest:
         publish_location(transaction, assignment, samples[-1])
 
 
-async def _track_ride(
-    transaction: Transaction, assignment: Offer, samples: list[LocationSample]
+async def _detect_arrival(
+    transaction: Transaction, assignment: Offer, sample: LocationSample
 ) -> None:
-    if assignment.picked_up_at is not None:
-        await _append_trace(transaction, assignment.job_id, samples)
-    elif is_at_pickup(samples[-1], assignment.summary.pickup):
-        ride = await lock_ride(transaction, assignment.job_id)
-        is_approaching = ride.status in (RideStatus.ACCEPTED, RideStatus.ARRIVING)
-        if is_approaching and ride.driver_id == assignment.driver_id:
-            await record_arrival(transaction, ride, samples[-1])
+    if not is_at_pickup(sample, assignment.summary.pickup):
+        return
+    ride = await lock_ride(transaction, assignment.job_id)
+    is_approaching = ride.status in (RideStatus.ACCEPTED, RideStatus.ARRIVING)
+    if is_approaching and ride.driver_id == assignment.driver_id:
+        await record_arrival(transaction, ride, sample)
 
 
 async def _append_trace(

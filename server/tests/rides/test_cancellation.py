@@ -6,7 +6,7 @@ import pytest
 
 from rawan.rides.cancellation import cancel_ride_as_admin
 from rawan.runtime.transaction import open_transaction
-from tests.support.drivers import SADDAR, get_assignment, get_offer
+from tests.support.drivers import SADDAR, get_assignment, get_offer, offset_position
 from tests.support.responses import get_error_code, get_items, get_json
 from tests.support.rides import (
     apply_ride_actions,
@@ -120,6 +120,16 @@ async def test_no_show_cancels_after_five_minutes(driver, create_ride, clock):
     ride = get_json(await post_ride_action(driver, ride, "no-show"))
 
     assert (ride["status"], ride["cancelCause"]) == ("cancelled", "no_show")
+
+
+async def test_no_show_fails_for_a_driver_who_left_the_pickup(
+    driver, create_ride, send_location, clock
+):
+    ride = await create_ride("arriving")
+    clock.advance_time(minutes=5)
+    await send_location(driver, offset_position(SADDAR, north_km=1))
+
+    assert get_error_code(await post_ride_action(driver, ride, "no-show")) == "no_show_too_early"
 
 
 async def test_no_show_delay_starts_at_the_pickup(driver, create_ride, send_location, clock):

@@ -50,6 +50,16 @@ async def test_ride_is_arriving_within_200_m(
     assert await get_ride_status(customer, ride) == expected
 
 
+async def test_superseded_sample_at_the_pickup_does_not_set_arriving(
+    customer, driver, create_ride, send_location
+):
+    ride = await create_ride("accepted")
+
+    await send_location(driver, SADDAR, age=timedelta(minutes=10))
+
+    assert await get_ride_status(customer, ride) == "accepted"
+
+
 async def test_button_and_automatic_arrival_notify_once(
     customer, driver, create_ride, send_location
 ):
