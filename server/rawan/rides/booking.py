@@ -1,5 +1,7 @@
 """Estimates and bookings."""
 
+from contextlib import suppress
+
 from sqlmodel import col, select
 
 from rawan.accounts.models import User
@@ -11,6 +13,7 @@ from rawan.fares.calculation import calculate_fare
 from rawan.fares.schemas import FareRulePublic
 from rawan.fares.service import get_fare_rule, list_fare_rules
 from rawan.geo.distance import Position, calculate_distance_km
+from rawan.geo.errors import RouteNotFoundError
 from rawan.geo.region import Region
 from rawan.geo.schemas import VehicleType
 from rawan.rides.errors import ActiveRideExistsError, FareChangedError, TripTooShortError
@@ -26,10 +29,14 @@ MIN_TRIP_DISTANCE_M = 100
 async def estimate_ride(
     transaction: Transaction, user: User, request: RideEstimateCreate
 ) -> RideEstimatePublic:
-    rules = await list_fare_rules(transaction)
-    return RideEstimatePublic(
-        options=[await _build_option(transaction, user, request, rule) for rule in rules]
-    )
+    """Omit a vehicle type that has no route, as a bike has none where only a motorway leads."""
+    options = []
+    for rule in await list_fare_rules(transaction):
+        with suppress(RouteNotFoundError):
+            options.append(await _build_option(transaction, user, request, rule))
+    if not options:
+        raise RouteNotFoundError("no vehicle type has a route from pickup to dropoff")
+    return RideEstimatePublic(options=options)
 
 
 async def create_ride(transaction: Transaction, user: User, booking: RideCreate) -> Ride:

@@ -1,10 +1,13 @@
 import asyncio
+from dataclasses import replace
 
 import pytest
 
 from rawan.accounts.models import User
+from rawan.geo.routing.network import RoadNetwork
 from rawan.runtime.transaction import open_transaction
 from tests.support.drivers import SADDAR, offset_position
+from tests.support.regions import PROJECTION, build_position, build_road
 from tests.support.responses import get_error_code, get_json
 from tests.support.rides import (
     book_ride,
@@ -13,6 +16,29 @@ from tests.support.rides import (
     post_booking,
     post_ride_action,
 )
+
+
+@pytest.fixture
+def post_estimate_on_roads(app, runtime, customer):
+    async def post_estimate(*roads):
+        region = replace(runtime.region, road_network=RoadNetwork(roads, PROJECTION))
+        app.state.runtime = replace(runtime, region=region)
+        body = {"pickup": dict(build_position(0, 0)), "dropoff": dict(build_position(4, 0))}
+        return await customer.post("/rides/estimate", json=body)
+
+    return post_estimate
+
+
+async def test_estimate_has_only_a_car_on_a_motorway(post_estimate_on_roads):
+    response = await post_estimate_on_roads(build_road((0, 0), (4, 0), highway="motorway"))
+
+    assert [option["vehicleType"] for option in get_json(response)["options"]] == ["car"]
+
+
+async def test_estimate_fails_between_unconnected_roads(post_estimate_on_roads):
+    response = await post_estimate_on_roads(build_road((0, 0), (1, 0)), build_road((3, 0), (4, 0)))
+
+    assert get_error_code(response) == "route_not_found"
 
 
 async def test_estimate_prices_the_displayed_distance_and_minutes(customer):
