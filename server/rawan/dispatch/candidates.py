@@ -40,6 +40,11 @@ class DriverSearch:
     vehicle_types: Collection[VehicleType]
     summary: JobSummary
     search_round: int = 1
+    vendor_id: UUID | None = None
+
+    @property
+    def party_ids(self) -> list[UUID]:
+        return [user_id for user_id in (self.customer_id, self.vendor_id) if user_id is not None]
 
 
 async def lock_nearest_candidate(
@@ -64,7 +69,7 @@ async def lock_nearest_candidate(
             col(User.deletion_requested_at).is_(None),
             ~HAS_ACTIVE_OFFER,
             ~is_excluded,
-            ~build_blocked_condition(search.customer_id, col(DriverProfile.user_id)),
+            *(~build_blocked_condition(party_id, col(User.id)) for party_id in search.party_ids),
         )
         .order_by(distance)
         .limit(1)

@@ -39,6 +39,7 @@ def _build_search(order: Order, restaurant: Restaurant) -> DriverSearch:
         job_type=JobType.DELIVERY,
         job_id=order.id,
         customer_id=order.customer_id,
+        vendor_id=order.vendor_id,
         vehicle_types=list(VehicleType),
         search_round=order.search_round,
         summary=JobSummary(

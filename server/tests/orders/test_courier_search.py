@@ -67,6 +67,14 @@ async def test_next_round_offers_the_same_driver_again(
     assert (await get_offer(driver) is not None) == is_offered
 
 
+async def test_driver_whom_the_vendor_blocked_is_not_offered(vendor, driver, accepted_order):
+    await vendor.put(f"/blocks/{driver.id}")
+
+    await apply_actions(vendor, accepted_order, "ready")
+
+    assert await get_offer(driver) is None
+
+
 async def test_driver_is_not_offered_their_own_order(driver, vendor):
     await apply_actions(vendor, await place_order(driver, vendor), "accept", "ready")
 
