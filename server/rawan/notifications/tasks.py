@@ -5,7 +5,7 @@ from sqlmodel import col, delete, select
 
 from rawan.accounts.models import User
 from rawan.core.translations import Locale
-from rawan.notifications.models import Notification
+from rawan.notifications.models import Notification, NotificationTarget
 from rawan.notifications.service import build_notification_public
 from rawan.runtime.context import Runtime
 from rawan.runtime.periodic import MAX_ROWS_PER_RUN, RETENTION_INTERVAL, PeriodicTask
@@ -14,6 +14,7 @@ from rawan.runtime.transaction import Transaction, open_transaction
 PUSH_INTERVAL = timedelta(seconds=1)
 PUSH_RETRY_DELAY = timedelta(seconds=30)
 MAX_PUSH_AGE = timedelta(hours=1)
+MAX_OFFER_PUSH_AGE = timedelta(seconds=20)
 NOTIFICATION_LIFETIME = timedelta(days=30)
 
 logger = structlog.get_logger()
@@ -42,6 +43,12 @@ async def delete_old_notifications(runtime: Runtime) -> None:
 
 
 async def _send_push(transaction: Transaction, notification: Notification, locale: Locale) -> None:
+    notification.push_due_at = None
+    is_offer = notification.target == NotificationTarget.DRIVER_OFFER
+    max_age = MAX_OFFER_PUSH_AGE if is_offer else MAX_PUSH_AGE
+    if transaction.now - notification.created_at > max_age:
+        return
+
     data = {"id": str(notification.id), "target": notification.target.value}
     if notification.target_id is not None:
         data["targetId"] = str(notification.target_id)
@@ -51,10 +58,7 @@ async def _send_push(transaction: Transaction, notification: Notification, local
         await push_gateway.send(notification.user_id, content.title, content.body, data)
     except Exception:
         logger.exception("push_failed", notification_id=str(notification.id))
-        can_retry = transaction.now - notification.created_at < MAX_PUSH_AGE
-        notification.push_due_at = transaction.now + PUSH_RETRY_DELAY if can_retry else None
-    else:
-        notification.push_due_at = None
+        notification.push_due_at = transaction.now + PUSH_RETRY_DELAY
 
 
 PERIODIC_TASKS = [

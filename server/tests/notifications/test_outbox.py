@@ -58,6 +58,20 @@ async def test_failed_push_is_retried(customer, send_notification, push_gateway,
     assert len(push_gateway.pushes) == 1
 
 
+@pytest.mark.parametrize(
+    ("target", "age_seconds"),
+    [(NotificationTarget.DRIVER_OFFER, 21), (NotificationTarget.RIDE, 3601)],
+)
+async def test_expired_push_is_not_sent(
+    customer, send_notification, push_gateway, run_tasks_after_outage, target, age_seconds
+):
+    await send_notification(customer, target)
+
+    await run_tasks_after_outage(seconds=age_seconds)
+
+    assert push_gateway.pushes == []
+
+
 async def test_user_who_disabled_notifications_gets_no_push(
     customer, send_notification, push_gateway, run_tasks_after
 ):
