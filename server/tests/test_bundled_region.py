@@ -11,7 +11,8 @@ from rawan.geo.distance import calculate_distance_km
 from rawan.geo.errors import OutsideServiceAreaError, RouteNotFoundError
 from rawan.geo.files.places import PlaceRecord
 from rawan.geo.region import Region, load_region
-from rawan.geo.schemas import VehicleType
+from rawan.geo.schemas import Coordinates, VehicleType
+from tests.support.restaurants import NAMAK_MANDI
 
 REGION_DIRECTORY = Path(__file__).parents[1] / "regions" / "peshawar"
 ARABIC_SCRIPT_NAME = re.compile(r"[\u0600-\u06ff][\u0600-\u06ff0-9 ]*")
@@ -94,3 +95,9 @@ def test_search_ranks_expected_place_first(bundled_region, query, expected_label
     matches = bundled_region.gazetteer.search_places(query, Locale.ENGLISH, origin=None, limit=1)
 
     assert [match.label for match in matches] == [expected_label]
+
+
+def test_bazaar_is_the_locality_of_its_surroundings(bundled_region):
+    position = Coordinates(**NAMAK_MANDI)
+
+    assert bundled_region.gazetteer.find_locality_name(position, Locale.ENGLISH) == "Namak Mandi"

@@ -18,7 +18,7 @@ CATEGORY_VALUES = {
     Category(PlaceKind.LOCALITY, 0.6): "neighbourhood quarter",
     Category(PlaceKind.LOCALITY, 0.4): "village residential_area",
     Category(PlaceKind.LOCALITY, 0.2): "hamlet locality populated_place",
-    Category(PlaceKind.MARKET, 0.6): "market marketplace mall",
+    Category(PlaceKind.MARKET, 0.6): "bazaar market marketplace mall",
     Category(PlaceKind.MARKET, 0.2): "supermarket",
     Category(PlaceKind.HEALTH, 0.6): "hospital",
     Category(PlaceKind.HEALTH, 0.2): "clinic pharmacy",
@@ -51,3 +51,8 @@ def get_category(kind: str) -> Category:
 
 def is_settlement(kind: str) -> bool:
     return get_category(kind).kind in (PlaceKind.CITY, PlaceKind.LOCALITY)
+
+
+def is_locality(kind: str) -> bool:
+    """Return whether a place of `kind` gives its name to the surrounding area."""
+    return kind == "bazaar" or is_settlement(kind)

@@ -8,7 +8,7 @@ from scipy.spatial import KDTree
 from rawan.core.translations import Locale, translate_message
 from rawan.geo.distance import Position, calculate_distance_km
 from rawan.geo.files.places import PlaceRecord
-from rawan.geo.geocoding.categories import get_category, is_settlement
+from rawan.geo.geocoding.categories import get_category, is_locality, is_settlement
 from rawan.geo.geocoding.duplicates import is_duplicate
 from rawan.geo.geocoding.ranking import PlaceRanker
 from rawan.geo.projection import Projection
@@ -26,12 +26,12 @@ class Gazetteer:
         points = projection.project_positions(places)
         self._place_tree = KDTree(points)
 
-        settlement_indexes = np.flatnonzero([is_settlement(place.kind) for place in places])
-        self._localities = settlement_indexes if len(settlement_indexes) else np.arange(len(places))
-        self._locality_tree = KDTree(points[self._localities])
+        indexes = np.flatnonzero([is_locality(place.kind) for place in places])
+        self._locality_indexes = indexes if len(indexes) else np.arange(len(places))
+        self._locality_tree = KDTree(points[self._locality_indexes])
         _, nearest_indexes = self._locality_tree.query(points)
-        self._place_localities = self._localities[np.asarray(nearest_indexes)]
-        self._ranker = PlaceRanker(places, points, self._place_localities)
+        self._nearest_locality_indexes = self._locality_indexes[np.asarray(nearest_indexes)]
+        self._ranker = PlaceRanker(places, points, self._nearest_locality_indexes)
 
         # A district takes its translations from the most important settlement of the same name.
         districts = {place.district for place in places if place.district}
@@ -68,7 +68,7 @@ class Gazetteer:
 
     def find_locality_name(self, position: Position, locale: Locale) -> str:
         _, index = self._locality_tree.query(self._projection.project_position(position))
-        return self.places[int(self._localities[index])].get_name(locale)
+        return self.places[int(self._locality_indexes[index])].get_name(locale)
 
     def _build_match(self, index: int, locale: Locale, origin: Position | None) -> PlaceMatch:
         place = self.places[index]
@@ -80,7 +80,7 @@ class Gazetteer:
             lat=place.lat,
             lng=place.lng,
             label=place.get_name(locale)[:MAX_LABEL_LENGTH],
-            locality=self.places[self._place_localities[index]].get_name(locale),
+            locality=self.places[self._nearest_locality_indexes[index]].get_name(locale),
             district=place.district if seat is None else seat.get_name(locale),
             kind=get_category(place.kind).kind,
             distance_km=distance_km,
