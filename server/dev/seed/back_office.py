@@ -1,4 +1,4 @@
-"""Work that waits for the admin login: applications, reports and a deletion request."""
+"""Pending applications, reports and a deletion request, for the admin login."""
 
 from dataclasses import replace
 from datetime import timedelta
@@ -36,7 +36,7 @@ DRIVER_APPLICANTS = [
 ]
 
 
-async def seed_waiting_work(transaction: Transaction, photo_directory: Path | None) -> None:
+async def seed_admin_queues(transaction: Transaction, photo_directory: Path | None) -> None:
     """Run after the sample listings, one of which is reported."""
     for index, (phone, name, vehicle) in enumerate(DRIVER_APPLICANTS):
         past_transaction = _backdate_transaction(transaction, timedelta(hours=2 + index))

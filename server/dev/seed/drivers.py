@@ -9,6 +9,7 @@ from PIL import Image, ImageDraw
 
 from dev.logins import BIKE_DRIVER, CAR_DRIVER, CUSTOMER
 from dev.seed.accounts import find_or_create_named_user
+from dev.seed.photos import store_photo
 from dev.simulator.fleet import FLEET, Vehicle
 from rawan.accounts.models import Role, User
 from rawan.accounts.service import grant_role
@@ -18,8 +19,8 @@ from rawan.drivers.models import DriverProfile, DriverStatus
 from rawan.drivers.schemas import DriverApplicationCreate
 from rawan.drivers.service import add_driver_rating, submit_application
 from rawan.geo.schemas import Place, VehicleType
+from rawan.photos.encoding import encode_photo
 from rawan.photos.models import PhotoPurpose
-from rawan.photos.service import create_photo
 from rawan.rides.booking import build_ride
 from rawan.rides.models import RideStatus
 from rawan.rides.schemas import RideCreate
@@ -72,14 +73,15 @@ async def _create_approved_driver(
 async def create_driver_application(
     transaction: Transaction, user: User, vehicle: Vehicle
 ) -> DriverProfile:
-    photo = await create_photo(transaction, user, PhotoPurpose.LICENCE, _draw_licence(user.name))
+    contents = encode_photo(_draw_licence(user.name))
+    photo_id = await store_photo(transaction, user, PhotoPurpose.LICENCE, contents)
     application = DriverApplicationCreate(
         vehicle_type=vehicle.type,
         vehicle_model=vehicle.model,
         vehicle_color=vehicle.color,
         plate=vehicle.plate,
         cnic="00000-0000000-0",
-        licence_photo_id=photo.id,
+        licence_photo_id=photo_id,
     )
     return await submit_application(transaction, user, application)
 

@@ -21,14 +21,18 @@ async def create_seed_photo(
     picture_name: str,
     photo_directory: Path | None,
 ) -> UUID:
-    """Store an unattached photo without committing.
+    """A file `<picture_name>.jpg` under `photo_directory` replaces the bundled picture."""
+    contents = _load_contents(picture_name, photo_directory)
+    return await store_photo(transaction, owner, purpose, contents)
 
-    A file `<picture_name>.jpg` under `photo_directory` replaces the bundled picture of that name.
-    """
+
+async def store_photo(
+    transaction: Transaction, owner: User, purpose: PhotoPurpose, contents: dict[PhotoSize, bytes]
+) -> UUID:
+    """Store an unattached photo. Unlike an upload, this does not commit the transaction."""
     photo = Photo(owner_id=owner.id, purpose=purpose, created_at=transaction.now)
     transaction.session.add(photo)
     await transaction.session.flush()
-    contents = _load_contents(picture_name, photo_directory)
     await write_photo_files(transaction.runtime.settings, photo, contents)
     return photo.id
 

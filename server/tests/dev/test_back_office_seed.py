@@ -1,12 +1,12 @@
-from dev.seed.back_office import seed_waiting_work
+from dev.seed.back_office import seed_admin_queues
 from rawan.runtime.transaction import open_transaction
 from tests.support.admin import get_overview
 
 
-async def test_every_queue_has_waiting_work(runtime, admin, create_listing):
+async def test_every_queue_has_a_pending_entry(runtime, admin, create_listing):
     await create_listing(category="phones")
     async with open_transaction(runtime) as transaction:
-        await seed_waiting_work(transaction, None)
+        await seed_admin_queues(transaction, None)
 
     overview = await get_overview(admin)
 
