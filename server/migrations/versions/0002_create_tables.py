@@ -747,6 +747,14 @@ def upgrade() -> None:
             "restaurant_id", "client_id", name=op.f("uq_menu_items_restaurant_id_client_id")
         ),
     )
+    op.create_index(
+        op.f("ix_menu_items_search_key"),
+        "menu_items",
+        ["search_key"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_key": "gin_trgm_ops"},
+    )
     op.create_table(
         "messages",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1058,6 +1066,12 @@ def downgrade() -> None:
         postgresql_where=sa.text("photo_id IS NOT NULL"),
     )
     op.drop_table("messages")
+    op.drop_index(
+        op.f("ix_menu_items_search_key"),
+        table_name="menu_items",
+        postgresql_using="gin",
+        postgresql_ops={"search_key": "gin_trgm_ops"},
+    )
     op.drop_table("menu_items")
     op.drop_table("former_ride_drivers")
     op.drop_table("driver_locations")

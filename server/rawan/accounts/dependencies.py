@@ -1,4 +1,7 @@
-"""Dependencies that authenticate a request. Roles are read from the database each time."""
+"""Dependencies that authenticate a request. Roles are read from the database each time.
+
+They call each other directly, because FastAPI resolves each level of nesting on every request.
+"""
 
 from typing import Annotated
 
@@ -22,14 +25,15 @@ async def require_identity(transaction: TransactionDep, credentials: Credentials
 CurrentIdentity = Annotated[Identity, Depends(require_identity)]
 
 
-async def require_user(identity: CurrentIdentity) -> User:
-    return identity.user
+async def require_user(transaction: TransactionDep, credentials: Credentials) -> User:
+    return (await require_identity(transaction, credentials)).user
 
 
 CurrentUser = Annotated[User, Depends(require_user)]
 
 
-async def require_admin(user: CurrentUser) -> User:
+async def require_admin(transaction: TransactionDep, credentials: Credentials) -> User:
+    user = await require_user(transaction, credentials)
     if Role.ADMIN not in user.roles:
         raise ForbiddenError(f"user {user.id} lacks the admin role")
     return user

@@ -2,19 +2,27 @@
 
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from functools import cache
 from uuid import UUID
 
 import jwt
-from sqlalchemy import ColumnElement
+from pydantic import SecretStr
+from sqlalchemy import ColumnElement, bindparam
 from sqlmodel import col, delete, select
 
 from rawan.accounts.models import AuthSession, SocketConnection, User
+from rawan.core.database import NOW_PARAMETER
 from rawan.core.errors import UnauthorizedError
 from rawan.core.settings import Settings
 from rawan.runtime.transaction import Transaction
 
 SESSION_LIFETIME = timedelta(days=90)
 JWT_ALGORITHM = "HS256"
+SELECT_SESSION_USER = (
+    select(User)
+    .join(AuthSession)
+    .where(col(AuthSession.id) == bindparam("id"), col(AuthSession.expires_at) > NOW_PARAMETER)
+)
 
 
 @dataclass(frozen=True)
@@ -35,11 +43,11 @@ def create_session_token(transaction: Transaction, user: User) -> str:
 
 def encode_session_token(settings: Settings, auth_session_id: UUID, expires_at: datetime) -> str:
     claims = {"sid": str(auth_session_id), "exp": expires_at}
-    return jwt.encode(claims, _load_jwt_key(settings), JWT_ALGORITHM)
+    return jwt.encode(claims, _load_jwt_key(settings.jwt_secret), JWT_ALGORITHM)
 
 
 async def authenticate_token(transaction: Transaction, token: str) -> Identity:
-    key = _load_jwt_key(transaction.runtime.settings)
+    key = _load_jwt_key(transaction.runtime.settings.jwt_secret)
     try:
         # The session row decides expiry, against the transaction's clock.
         claims = jwt.decode(token, key, [JWT_ALGORITHM], options={"verify_exp": False})
@@ -50,9 +58,7 @@ async def authenticate_token(transaction: Transaction, token: str) -> Identity:
 
 async def authenticate_session(transaction: Transaction, auth_session_id: UUID) -> Identity:
     user = await transaction.session.scalar(
-        select(User)
-        .join(AuthSession)
-        .where(AuthSession.id == auth_session_id, AuthSession.expires_at > transaction.now)
+        SELECT_SESSION_USER, {"id": auth_session_id, "now": transaction.now}
     )
     if user is None or user.suspended_at is not None:
         raise UnauthorizedError(f"session {auth_session_id} is revoked or expired")
@@ -82,5 +88,6 @@ async def _revoke_sessions(transaction: Transaction, condition: ColumnElement[bo
     await transaction.session.exec(delete(AuthSession).where(condition))
 
 
-def _load_jwt_key(settings: Settings) -> jwt.Key:
-    return jwt.Key.load(settings.jwt_secret.get_secret_value(), JWT_ALGORITHM)
+@cache
+def _load_jwt_key(secret: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret.get_secret_value(), JWT_ALGORITHM)

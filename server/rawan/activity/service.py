@@ -1,25 +1,22 @@
 """A customer's rides and orders in one list."""
 
-from datetime import datetime
 from typing import Any
-from uuid import UUID
 
-from sqlalchemy import ColumnElement, type_coerce
+from sqlalchemy import bindparam, type_coerce
 from sqlalchemy.dialects.postgresql import JSONB
-from sqlmodel import and_, col, func, literal
+from sqlmodel import col, func, literal, select
 from sqlmodel.sql.expression import Select
 
 from rawan.accounts.models import User
 from rawan.activity.schemas import (
     ActivityPublic,
-    JobActivity,
-    OrderActivityPublic,
-    RideActivityPublic,
 )
-from rawan.core.pagination import MAX_PAGE_SIZE, Page, PageQuery, build_page, limit_newest_first
-from rawan.orders.models import IS_ORDER_ACTIVE, Order
+from rawan.core.database import AnyRow, convert_row_to_dict
+from rawan.core.pagination import MAX_PAGE_SIZE, Page, PageQuery
+from rawan.orders.models import Order
 from rawan.restaurants.models import Restaurant
 from rawan.rides.models import Ride
+from rawan.runtime.paginator import Paginator, fetch_merged_page
 from rawan.runtime.transaction import Transaction
 
 RIDES_QUERY: Select[*tuple[Any, ...]] = Select(
@@ -33,61 +30,51 @@ RIDES_QUERY: Select[*tuple[Any, ...]] = Select(
     func.coalesce(Ride.final_fare, Ride.fare_estimate).label("amount"),
     col(Ride.created_at),
 )
+# Unlike a join, a subquery in the select list runs only for the rows that remain after LIMIT.
+RESTAURANT_NAME = select(Restaurant.name).where(Restaurant.id == Order.restaurant_id)
 ORDERS_QUERY: Select[*tuple[Any, ...]] = Select(
     literal("order").label("type"),
     col(Order.id),
     col(Order.version),
     col(Order.status),
     col(Order.number),
-    col(Restaurant.name).label("title"),
+    RESTAURANT_NAME.label("title"),
     type_coerce(Order.address, JSONB)["label"].astext.label("address_label"),
     col(Order.total).label("amount"),
     col(Order.estimated_arrival_at),
     col(Order.created_at),
-).join_from(Order, Restaurant)
+)
+
+JobTable = type[Ride] | type[Order]
+JOB_QUERIES: dict[JobTable, Select[*tuple[Any, ...]]] = {Ride: RIDES_QUERY, Order: ORDERS_QUERY}
+
+
+def _build_paginator(table: JobTable, *, has_ended: bool) -> Paginator:
+    is_active = col(table.ended_at).is_(None)
+    statement = JOB_QUERIES[table].where(
+        col(table.customer_id) == bindparam("customer_id"), ~is_active if has_ended else is_active
+    )
+    return Paginator(statement, [col(table.created_at), col(table.id)])
+
+
+ACTIVE_JOB_PAGINATORS = [_build_paginator(table, has_ended=False) for table in JOB_QUERIES]
+ENDED_JOB_PAGINATORS = [_build_paginator(table, has_ended=True) for table in JOB_QUERIES]
 
 
 async def list_active_jobs(transaction: Transaction, customer: User) -> Page[ActivityPublic]:
-    return await _list_jobs(
-        transaction,
-        and_(Ride.customer_id == customer.id, col(Ride.ended_at).is_(None)),
-        and_(Order.customer_id == customer.id, IS_ORDER_ACTIVE),
-        PageQuery(limit=MAX_PAGE_SIZE),
+    query = PageQuery(limit=MAX_PAGE_SIZE)
+    return await fetch_merged_page(
+        transaction, ACTIVE_JOB_PAGINATORS, query, _build_activity, customer_id=customer.id
     )
 
 
 async def list_ended_jobs(
     transaction: Transaction, customer: User, query: PageQuery
 ) -> Page[ActivityPublic]:
-    return await _list_jobs(
-        transaction,
-        and_(Ride.customer_id == customer.id, col(Ride.ended_at).is_not(None)),
-        and_(Order.customer_id == customer.id, ~IS_ORDER_ACTIVE),
-        query,
+    return await fetch_merged_page(
+        transaction, ENDED_JOB_PAGINATORS, query, _build_activity, customer_id=customer.id
     )
 
 
-async def _list_jobs(
-    transaction: Transaction,
-    ride_condition: ColumnElement[bool],
-    order_condition: ColumnElement[bool],
-    query: PageQuery,
-) -> Page[ActivityPublic]:
-    rides, orders = RIDES_QUERY.where(ride_condition), ORDERS_QUERY.where(order_condition)
-    connection = await transaction.session.connection()
-    ride_rows = await connection.execute(
-        limit_newest_first(rides, col(Ride.created_at), col(Ride.id), query)
-    )
-    order_rows = await connection.execute(
-        limit_newest_first(orders, col(Order.created_at), col(Order.id), query)
-    )
-    jobs: list[JobActivity] = [
-        *map(RideActivityPublic.model_validate, ride_rows.mappings()),
-        *map(OrderActivityPublic.model_validate, order_rows.mappings()),
-    ]
-    jobs.sort(key=_get_sort_key, reverse=True)
-    return build_page(jobs, query, build_item=ActivityPublic, get_key=_get_sort_key)
-
-
-def _get_sort_key(job: JobActivity) -> tuple[datetime, UUID]:
-    return job.created_at, job.id
+def _build_activity(row: AnyRow) -> ActivityPublic:
+    return ActivityPublic.model_validate(convert_row_to_dict(row))

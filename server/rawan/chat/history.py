@@ -3,6 +3,7 @@
 from uuid import UUID
 
 from pydantic import TypeAdapter
+from sqlalchemy import bindparam
 from sqlmodel import col, func, select
 
 from rawan.accounts.models import User
@@ -10,16 +11,25 @@ from rawan.chat.access import is_thread_member
 from rawan.chat.models import HAS_UNREAD_MESSAGES, Message, ThreadMember
 from rawan.chat.schemas import MessagePublic, MessageSequence, ThreadPublic
 from rawan.chat.threads import load_thread
+from rawan.core.database import AnyRow
 from rawan.core.errors import NotFoundError
-from rawan.core.pagination import Page, PageQuery, build_page, decode_cursor
+from rawan.core.pagination import Page, PageQuery
 from rawan.photos.urls import build_private_photo
+from rawan.runtime.paginator import Paginator
 from rawan.runtime.transaction import Transaction
 
 CHAT_PHOTO_PATH = "/messages/photos"
-SEQUENCE_ADAPTER: TypeAdapter[int] = TypeAdapter(MessageSequence)
+MESSAGE_PAGINATOR = Paginator(
+    select(Message)
+    .join(ThreadMember, col(ThreadMember.thread_id) == Message.thread_id)
+    .where(col(ThreadMember.thread_id) == bindparam("thread_id"))
+    .where(col(ThreadMember.user_id) == bindparam("user_id")),
+    [col(Message.sequence)],
+    key_adapter=TypeAdapter(tuple[MessageSequence]),
+)
 
 
-def build_message_public(message: Message) -> MessagePublic:
+def build_message_public(message: Message | AnyRow) -> MessagePublic:
     photo = build_private_photo(message.photo_id, CHAT_PHOTO_PATH) if message.photo_id else None
     return MessagePublic(
         id=message.id,
@@ -37,21 +47,12 @@ def build_message_public(message: Message) -> MessagePublic:
 async def list_messages(
     transaction: Transaction, user: User, thread_id: UUID, query: PageQuery
 ) -> Page[MessagePublic]:
-    if not await is_thread_member(transaction, user, thread_id):
+    page = await MESSAGE_PAGINATOR.fetch_page(
+        transaction, query, build_message_public, thread_id=thread_id, user_id=user.id
+    )
+    if not page.items and not await is_thread_member(transaction, user, thread_id):
         raise NotFoundError(f"user {user.id} has no thread {thread_id}")
-    statement = select(Message).where(Message.thread_id == thread_id)
-    if query.cursor is not None:
-        last_sequence = decode_cursor(query.cursor, SEQUENCE_ADAPTER)
-        statement = statement.where(Message.sequence < last_sequence)
-    result = await transaction.session.exec(
-        statement.order_by(col(Message.sequence).desc()).limit(query.limit + 1)
-    )
-    return build_page(
-        result.all(),
-        query,
-        build_item=build_message_public,
-        get_key=lambda message: message.sequence,
-    )
+    return page
 
 
 async def mark_thread_read(

@@ -6,7 +6,6 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
-    Row,
     Select,
     Uuid,
     any_,
@@ -24,6 +23,7 @@ from sqlmodel import col, func, type_coerce
 from rawan.accounts.models import User
 from rawan.chat.models import SubjectType
 from rawan.chat.schemas import SubjectPublic, SubjectReference
+from rawan.core.database import AnyRow
 from rawan.core.errors import NotFoundError
 from rawan.listings.models import Listing, ListingStatus
 from rawan.listings.visibility import IS_SELLER_VISIBLE
@@ -98,9 +98,8 @@ class Subject:
 async def load_subjects(
     transaction: Transaction, subject_ids: Iterable[UUID]
 ) -> dict[UUID, Subject]:
-    connection = await transaction.session.connection()
-    result = await connection.execute(SELECT_SUBJECTS, {"subject_ids": list(subject_ids)})
-    return {row.id: _build_subject(row) for row in result}
+    rows = await transaction.fetch_rows(SELECT_SUBJECTS, subject_ids=list(subject_ids))
+    return {row.id: _build_subject(row) for row in rows}
 
 
 async def load_subject(transaction: Transaction, reference: SubjectReference) -> Subject:
@@ -110,7 +109,7 @@ async def load_subject(transaction: Transaction, reference: SubjectReference) ->
     return subject
 
 
-def _build_subject(row: Row[*tuple[Any, ...]]) -> Subject:
+def _build_subject(row: AnyRow) -> Subject:
     is_removed = row.listing_status == ListingStatus.REMOVED
     summary = SubjectPublic(
         type=row.type,

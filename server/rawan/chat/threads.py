@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Exists, Row
+from sqlalchemy import ColumnElement, Exists, bindparam
 from sqlalchemy.orm import Mapped
 from sqlmodel import and_, col, exists, func, or_
 from sqlmodel.sql.expression import Select
@@ -13,15 +13,15 @@ from rawan.accounts.models import Block, User
 from rawan.chat.models import Message, Thread, ThreadMember
 from rawan.chat.schemas import CounterpartPublic, ThreadPublic
 from rawan.chat.subjects import Subject, load_subjects
+from rawan.core.database import AnyRow
 from rawan.core.errors import NotFoundError
-from rawan.core.pagination import Page, PageQuery, build_page, limit_newest_first
+from rawan.core.pagination import Page, PageQuery
 from rawan.photos.urls import build_photo_url
 from rawan.realtime.events import Room, RoomType
+from rawan.runtime.paginator import Paginator
 from rawan.runtime.transaction import Transaction
 
 PREVIEW_LENGTH = 100
-
-ThreadRow = Row[*tuple[Any, ...]]
 
 
 def build_counterpart_columns(user_id: UUID | Mapped[UUID]) -> list[ColumnElement[Any]]:
@@ -37,7 +37,7 @@ def build_counterpart_columns(user_id: UUID | Mapped[UUID]) -> list[ColumnElemen
     ]
 
 
-def build_counterpart(row: ThreadRow) -> CounterpartPublic:
+def build_counterpart(row: AnyRow) -> CounterpartPublic:
     photo_url = build_photo_url(row.counterpart_photo_id)
     return CounterpartPublic(id=row.counterpart_id, name=row.counterpart_name, photo_url=photo_url)
 
@@ -66,22 +66,20 @@ SELECT_THREADS: Select[*tuple[Any, ...]] = (
     .join(User, col(User.id) == ThreadMember.counterpart_id)
     .outerjoin(Message, IS_LAST_MESSAGE)
 )
+SELECT_THREAD = SELECT_THREADS.where(col(Thread.id) == bindparam("thread_id"))
+THREAD_PAGINATOR = Paginator(
+    SELECT_THREADS.where(col(ThreadMember.user_id) == bindparam("user_id")),
+    [col(ThreadMember.last_at), col(ThreadMember.thread_id)],
+)
 
 
 async def list_threads(
     transaction: Transaction, user: User, query: PageQuery
 ) -> Page[ThreadPublic]:
-    statement = limit_newest_first(
-        SELECT_THREADS.where(ThreadMember.user_id == user.id),
-        col(ThreadMember.last_at),
-        col(ThreadMember.thread_id),
-        query,
-    )
-    return build_page(
-        [thread for _, thread in await _load_member_threads(transaction, statement)],
-        query,
-        build_item=lambda thread: thread,
-        get_key=lambda thread: (thread.last_at, thread.id),
+    rows = await THREAD_PAGINATOR.fetch_rows(transaction, query, user_id=user.id)
+    subjects = await load_subjects(transaction, {row.subject_id for row in rows})
+    return THREAD_PAGINATOR.build_page(
+        rows, query, lambda row: _build_thread(row, subjects[row.subject_id])
     )
 
 
@@ -95,8 +93,8 @@ async def load_thread(transaction: Transaction, user: User, thread_id: UUID) -> 
 async def load_thread_by_member(
     transaction: Transaction, thread_id: UUID
 ) -> dict[UUID, ThreadPublic]:
-    statement = SELECT_THREADS.where(Thread.id == thread_id)
-    return dict(await _load_member_threads(transaction, statement))
+    rows = await transaction.fetch_rows(SELECT_THREAD, thread_id=thread_id)
+    return dict(await _load_member_threads(transaction, rows))
 
 
 async def emit_pair_threads(transaction: Transaction, user_id: UUID, other_user_id: UUID) -> None:
@@ -105,20 +103,20 @@ async def emit_pair_threads(transaction: Transaction, user_id: UUID, other_user_
     statement = SELECT_THREADS.where(
         col(ThreadMember.user_id).in_(pair), col(ThreadMember.counterpart_id).in_(pair)
     )
-    for member_id, thread in await _load_member_threads(transaction, statement):
+    rows = await transaction.fetch_rows(statement)
+    for member_id, thread in await _load_member_threads(transaction, rows):
         room = Room(type=RoomType.THREAD, id=thread.id)
         transaction.events.emit_to_room_member(room, member_id, "thread:update", thread)
 
 
 async def _load_member_threads(
-    transaction: Transaction, statement: Select[*tuple[Any, ...]]
+    transaction: Transaction, rows: Sequence[AnyRow]
 ) -> Sequence[tuple[UUID, ThreadPublic]]:
-    rows: Sequence[Any] = (await transaction.session.exec(statement)).all()
     subjects = await load_subjects(transaction, {row.subject_id for row in rows})
     return [(row.user_id, _build_thread(row, subjects[row.subject_id])) for row in rows]
 
 
-def _build_thread(row: ThreadRow, subject: Subject) -> ThreadPublic:
+def _build_thread(row: AnyRow, subject: Subject) -> ThreadPublic:
     has_provider_changed = subject.provider_id != row.provider_id
     return ThreadPublic(
         id=row.id,

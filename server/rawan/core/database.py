@@ -4,7 +4,8 @@ from enum import StrEnum
 from typing import Any, Generic, TypeVar
 
 from pydantic import TypeAdapter
-from sqlalchemy import Dialect, Enum, MetaData, TypeDecorator, make_url
+from pydantic_core import from_json
+from sqlalchemy import DateTime, Dialect, Enum, MetaData, Row, TypeDecorator, bindparam, make_url
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlmodel import SQLModel
@@ -12,8 +13,14 @@ from sqlmodel import SQLModel
 CONNECT_TIMEOUT_SECONDS = 5
 POOL_TIMEOUT_SECONDS = 10
 MAX_ENUM_VALUE_LENGTH = 40
+# The API has more distinct statements than the default of 100.
+PREPARED_STATEMENT_CACHE_SIZE = 500
 
 ValueT = TypeVar("ValueT")
+AnyRow = Row[*tuple[Any, ...]]
+
+# Stands for `transaction.now` in a statement that is built at import.
+NOW_PARAMETER = bindparam("now", type_=DateTime(timezone=True))
 
 
 class Table(SQLModel):
@@ -57,6 +64,11 @@ def build_enum_type(enum_class: type[StrEnum]) -> Enum:
     )
 
 
+def convert_row_to_dict(row: AnyRow) -> dict[str, Any]:
+    """Pydantic validates a dictionary several times faster than the attributes of a row."""
+    return dict(zip(row._fields, row, strict=True))
+
+
 def create_database_engine(database_url: str, pool_size: int = 1) -> AsyncEngine:
     return create_async_engine(
         make_url(database_url).set(drivername="postgresql+asyncpg"),
@@ -65,5 +77,9 @@ def create_database_engine(database_url: str, pool_size: int = 1) -> AsyncEngine
         pool_timeout=POOL_TIMEOUT_SECONDS,
         # Statement parameters hold users' data, which must not reach a log through an exception.
         hide_parameters=True,
-        connect_args={"timeout": CONNECT_TIMEOUT_SECONDS},
+        json_deserializer=from_json,
+        connect_args={
+            "timeout": CONNECT_TIMEOUT_SECONDS,
+            "prepared_statement_cache_size": PREPARED_STATEMENT_CACHE_SIZE,
+        },
     )

@@ -3,10 +3,12 @@
 from collections.abc import Sequence
 from datetime import datetime, time, timedelta
 
+from sqlalchemy import bindparam
 from sqlmodel import col, select
 
 from rawan.accounts.models import User
-from rawan.core.pagination import Page, PageQuery, build_page, limit_newest_first
+from rawan.core.database import convert_row_to_dict
+from rawan.core.pagination import Page, PageQuery
 from rawan.dispatch.models import Earning
 from rawan.dispatch.schemas import (
     DailyEarnings,
@@ -15,9 +17,14 @@ from rawan.dispatch.schemas import (
     EarningsTotal,
     JobType,
 )
+from rawan.runtime.paginator import Paginator
 from rawan.runtime.transaction import Transaction
 
 WEEK = timedelta(weeks=1)
+EARNING_PAGINATOR = Paginator(
+    select(Earning).where(col(Earning.driver_id) == bindparam("driver_id")),
+    [col(Earning.at), col(Earning.id)],
+)
 
 
 async def summarize_earnings(transaction: Transaction, user: User) -> EarningsSummaryPublic:
@@ -48,15 +55,11 @@ async def summarize_earnings(transaction: Transaction, user: User) -> EarningsSu
 async def list_earnings(
     transaction: Transaction, user: User, query: PageQuery
 ) -> Page[EarningPublic]:
-    statement = select(Earning).where(Earning.driver_id == user.id)
-    result = await transaction.session.exec(
-        limit_newest_first(statement, col(Earning.at), col(Earning.id), query)
-    )
-    return build_page(
-        result.all(),
+    return await EARNING_PAGINATOR.fetch_page(
+        transaction,
         query,
-        build_item=EarningPublic.model_validate,
-        get_key=lambda earning: (earning.at, earning.id),
+        lambda row: EarningPublic.model_validate(convert_row_to_dict(row)),
+        driver_id=user.id,
     )
 
 

@@ -1,22 +1,22 @@
 """The feed: nearest first, and newest first within one grid cell."""
 
-from collections.abc import Sequence
-from typing import Annotated, Any
+from typing import Annotated
 
 from pydantic import Field, FiniteFloat, TypeAdapter
 from sqlalchemy import ColumnElement, Double, Integer, bindparam
-from sqlmodel import col, func, literal, select, tuple_
-from sqlmodel.sql.expression import Select
+from sqlmodel import col, func, select
 
 from rawan.accounts.models import User
-from rawan.core.pagination import Page, build_page, decode_cursor
+from rawan.core.database import NOW_PARAMETER
+from rawan.core.pagination import Page
 from rawan.core.text import build_search_key
 from rawan.core.translations import Locale
 from rawan.listings.grid import project_to_mercator
 from rawan.listings.models import Listing
 from rawan.listings.schemas import FeedQuery, ListingSummaryPublic
-from rawan.listings.summaries import SUMMARY_COLUMNS, build_summary
+from rawan.listings.summaries import SELECT_SUMMARIES, build_summary
 from rawan.listings.visibility import IS_SELLER_VISIBLE, build_listed_condition
+from rawan.runtime.paginator import Paginator
 from rawan.runtime.transaction import Transaction
 
 MAX_SEQUENCE = 2**31 - 1
@@ -25,16 +25,18 @@ FEED_KEY_ADAPTER = TypeAdapter(tuple[FiniteFloat, Annotated[int, Field(ge=0, le=
 
 POINT = func.point(Listing.mercator_x, Listing.mercator_y)
 ORIGIN_POINT = func.point(bindparam("origin_x"), bindparam("origin_y"))
-DISTANCE = POINT.op("<->", return_type=Double[float]())(ORIGIN_POINT).label("distance")
+DISTANCE = POINT.op("<->", return_type=Double[float]())(ORIGIN_POINT)
 # A GiST index returns rows only in `<->` order. Expressing `sequence DESC` as a distance lets the
 # index break ties, so a page does not read every listing of a crowded grid cell.
-AGE_RANK = col(Listing.sequence).op("<->", return_type=Integer)(MAX_SEQUENCE).label("age_rank")
+AGE_RANK = col(Listing.sequence).op("<->", return_type=Integer)(MAX_SEQUENCE)
 
-SELECT_FEED: Select[*tuple[Any, ...]] = (
-    Select(*SUMMARY_COLUMNS, DISTANCE, AGE_RANK)
-    .join_from(Listing, User)
-    .where(IS_SELLER_VISIBLE)
-    .order_by(DISTANCE, AGE_RANK)
+FEED_PAGINATOR = Paginator(
+    SELECT_SUMMARIES.join_from(Listing, User).where(
+        IS_SELLER_VISIBLE, build_listed_condition(NOW_PARAMETER)
+    ),
+    [DISTANCE, AGE_RANK],
+    descending=False,
+    key_adapter=FEED_KEY_ADAPTER,
 )
 
 
@@ -49,26 +51,15 @@ async def list_feed(
 
     origin = query.get_origin()
     origin_x, origin_y = project_to_mercator(origin or transaction.runtime.region.center)
-    conditions = [
-        build_listed_condition(transaction.now),
+    return await FEED_PAGINATOR.fetch_page(
+        transaction,
+        query,
+        lambda row: build_summary(row, locale, origin),
         *_build_filter_conditions(query),
         *(_build_word_condition(word) for word in words),
-    ]
-    if query.cursor is not None:
-        last_distance, last_rank = decode_cursor(query.cursor, FEED_KEY_ADAPTER)
-        last_key = tuple_(literal(last_distance), literal(last_rank))
-        conditions.append(tuple_(DISTANCE, AGE_RANK) > last_key)
-
-    result = await transaction.session.exec(
-        SELECT_FEED.where(*conditions).limit(query.limit + 1),
-        params={"origin_x": origin_x, "origin_y": origin_y},
-    )
-    rows: Sequence[Any] = result.all()
-    return build_page(
-        rows,
-        query,
-        build_item=lambda row: build_summary(row, locale, origin),
-        get_key=lambda row: (row.distance, row.age_rank),
+        origin_x=origin_x,
+        origin_y=origin_y,
+        now=transaction.now,
     )
 
 

@@ -116,3 +116,7 @@ class Listing(Table, table=True):
     )
     created_at: datetime
     sold_at: datetime | None = None
+
+    @property
+    def cover_photo_id(self) -> UUID | None:
+        return next(iter(self.photo_ids), None)

@@ -1,15 +1,13 @@
 """A listing's detail, and a seller's own listings."""
 
-from collections.abc import Sequence
-from typing import Any
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlmodel import col, func, select
-from sqlmodel.sql.expression import Select
 
 from rawan.accounts.models import User
 from rawan.core.errors import NotFoundError
-from rawan.core.pagination import Page, PageQuery, build_page, limit_newest_first
+from rawan.core.pagination import Page, PageQuery
 from rawan.core.translations import Locale
 from rawan.geo.distance import Position
 from rawan.listings.models import IS_NOT_REMOVED, Listing, ListingStatus
@@ -20,10 +18,16 @@ from rawan.listings.schemas import (
     RemovedListingPublic,
     SellerPublic,
 )
-from rawan.listings.summaries import SUMMARY_COLUMNS, build_summary
+from rawan.listings.summaries import SELECT_SUMMARIES, build_summary
 from rawan.listings.visibility import IS_SELLER_VISIBLE, build_listed_condition
 from rawan.photos.urls import build_photo_url, build_public_photo
+from rawan.runtime.paginator import Paginator
 from rawan.runtime.transaction import Transaction
+
+OWN_LISTING_PAGINATOR = Paginator(
+    SELECT_SUMMARIES.where(col(Listing.seller_id) == bindparam("seller_id"), IS_NOT_REMOVED),
+    [col(Listing.created_at), col(Listing.id)],
+)
 
 
 async def load_listing_detail(
@@ -65,19 +69,8 @@ async def build_listing_public(
 async def list_own_listings(
     transaction: Transaction, user: User, locale: Locale, query: PageQuery
 ) -> Page[ListingSummaryPublic]:
-    created_at = col(Listing.created_at)
-    statement: Select[*tuple[Any, ...]] = Select(*SUMMARY_COLUMNS, created_at).where(
-        col(Listing.seller_id) == user.id, IS_NOT_REMOVED
-    )
-    result = await transaction.session.exec(
-        limit_newest_first(statement, created_at, col(Listing.id), query)
-    )
-    rows: Sequence[Any] = result.all()
-    return build_page(
-        rows,
-        query,
-        build_item=lambda row: build_summary(row, locale),
-        get_key=lambda row: (row.created_at, row.id),
+    return await OWN_LISTING_PAGINATOR.fetch_page(
+        transaction, query, lambda row: build_summary(row, locale), seller_id=user.id
     )
 
 

@@ -2,16 +2,18 @@
 
 from typing import Any
 
-from sqlalchemy import Row
 from sqlmodel import col
+from sqlmodel.sql.expression import Select
 
+from rawan.core.database import AnyRow
 from rawan.core.translations import Locale
 from rawan.geo.distance import Position, calculate_distance_km
 from rawan.listings.models import Listing
 from rawan.listings.schemas import ListingSummaryPublic
 from rawan.photos.urls import build_photo_url
 
-SUMMARY_COLUMNS = (
+COVER_PHOTO_ID = col(Listing.photo_ids)[1].label("cover_photo_id")
+SELECT_SUMMARIES = Select[*tuple[Any, ...]](
     col(Listing.id),
     col(Listing.type),
     col(Listing.category),
@@ -19,7 +21,7 @@ SUMMARY_COLUMNS = (
     col(Listing.title),
     col(Listing.price),
     col(Listing.price_note),
-    col(Listing.photo_ids),
+    COVER_PHOTO_ID,
     col(Listing.locality_names),
     col(Listing.lat),
     col(Listing.lng),
@@ -27,7 +29,7 @@ SUMMARY_COLUMNS = (
 
 
 def build_summary(
-    listing: Listing | Row[*tuple[Any, ...]], locale: Locale, origin: Position | None = None
+    listing: Listing | AnyRow, locale: Locale, origin: Position | None = None
 ) -> ListingSummaryPublic:
     return ListingSummaryPublic(
         id=listing.id,
@@ -37,7 +39,7 @@ def build_summary(
         title=listing.title,
         price=listing.price,
         price_note=listing.price_note,
-        thumbnail_url=build_photo_url(next(iter(listing.photo_ids), None)),
+        thumbnail_url=build_photo_url(listing.cover_photo_id),
         locality=listing.locality_names[locale],
         distance_km=None if origin is None else round(calculate_distance_km(origin, listing), 1),
     )

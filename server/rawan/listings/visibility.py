@@ -2,7 +2,7 @@
 
 from datetime import datetime, timedelta
 
-from sqlalchemy import ColumnElement
+from sqlalchemy import BindParameter, ColumnElement
 from sqlmodel import and_, col, or_
 
 from rawan.accounts.models import User
@@ -17,7 +17,7 @@ IS_SELLER_VISIBLE = and_(
 )
 
 
-def build_listed_condition(now: datetime) -> ColumnElement[bool]:
+def build_listed_condition(now: datetime | BindParameter[datetime]) -> ColumnElement[bool]:
     """Build a condition that holds for active and recently sold listings."""
     sold_at = col(Listing.sold_at)
     return or_(sold_at.is_(None), sold_at >= now - SOLD_VISIBILITY_PERIOD) & IS_NOT_REMOVED

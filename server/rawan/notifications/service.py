@@ -3,18 +3,26 @@
 from collections.abc import Mapping
 from uuid import UUID
 
-from sqlmodel import col, func, select, update
+from sqlalchemy import bindparam
+from sqlmodel import and_, col, func, select, update
 
 from rawan.accounts.models import User
-from rawan.core.pagination import Page, PageQuery, build_page, limit_newest_first
+from rawan.core.database import AnyRow
+from rawan.core.pagination import Page, PageQuery
 from rawan.core.translations import Locale, translate_message
 from rawan.notifications.models import Notification, NotificationTarget
 from rawan.notifications.schemas import NotificationPublic
+from rawan.runtime.paginator import Paginator
 from rawan.runtime.transaction import Transaction
 
 # An offer lasts seconds and a thread has its own unread count, so the bell omits both.
-IS_LISTED = col(Notification.target).not_in(
-    [NotificationTarget.DRIVER_OFFER, NotificationTarget.THREAD]
+IS_LISTED = and_(
+    Notification.target != NotificationTarget.DRIVER_OFFER,
+    Notification.target != NotificationTarget.THREAD,
+)
+NOTIFICATION_PAGINATOR = Paginator(
+    select(Notification).where(col(Notification.user_id) == bindparam("user_id"), IS_LISTED),
+    [col(Notification.created_at), col(Notification.id)],
 )
 
 
@@ -49,7 +57,9 @@ async def notify_user(
     transaction.events.emit_to_user(user_id, "notification:new", payload)
 
 
-def build_notification_public(notification: Notification, locale: Locale) -> NotificationPublic:
+def build_notification_public(
+    notification: Notification | AnyRow, locale: Locale
+) -> NotificationPublic:
     key = f"notification.{notification.template}"
     return NotificationPublic(
         id=notification.id,
@@ -65,15 +75,8 @@ def build_notification_public(notification: Notification, locale: Locale) -> Not
 async def list_notifications(
     transaction: Transaction, user: User, locale: Locale, query: PageQuery
 ) -> Page[NotificationPublic]:
-    statement = select(Notification).where(Notification.user_id == user.id, IS_LISTED)
-    result = await transaction.session.exec(
-        limit_newest_first(statement, col(Notification.created_at), col(Notification.id), query)
-    )
-    return build_page(
-        result.all(),
-        query,
-        build_item=lambda notification: build_notification_public(notification, locale),
-        get_key=lambda notification: (notification.created_at, notification.id),
+    return await NOTIFICATION_PAGINATOR.fetch_page(
+        transaction, query, lambda row: build_notification_public(row, locale), user_id=user.id
     )
 
 

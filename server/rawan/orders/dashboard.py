@@ -2,17 +2,31 @@
 
 from typing import Any
 
+from sqlalchemy import bindparam
 from sqlmodel import case, col, func, select
 from sqlmodel.sql.expression import Select
 
 from rawan.accounts.models import User
-from rawan.core.pagination import Page, PageQuery, build_page, limit_newest_first
+from rawan.core.database import convert_row_to_dict
+from rawan.core.pagination import Page, PageQuery
 from rawan.orders.models import IS_ORDER_ACTIVE, Order
 from rawan.orders.schemas import DailySalesPublic, OrderPublic, OrderStatus, OrderSummaryPublic
 from rawan.orders.views import build_order_view, list_order_details
+from rawan.runtime.paginator import Paginator
 from rawan.runtime.transaction import Transaction
 
 VENDOR_AMOUNT = case((col(Order.is_vendor_delivery), Order.total), else_=Order.subtotal)
+HISTORY_PAGINATOR = Paginator(
+    Select[*tuple[Any, ...]](
+        col(Order.id),
+        col(Order.number),
+        col(Order.status),
+        col(Order.lines),
+        col(Order.ended_at),
+        VENDOR_AMOUNT.label("vendor_amount"),
+    ).where(col(Order.vendor_id) == bindparam("vendor_id"), ~IS_ORDER_ACTIVE),
+    [col(Order.ended_at), col(Order.id)],
+)
 
 
 async def list_live_orders(transaction: Transaction, vendor: User) -> list[OrderPublic]:
@@ -36,21 +50,9 @@ async def sum_daily_sales(transaction: Transaction, vendor: User) -> DailySalesP
 async def list_order_history(
     transaction: Transaction, vendor: User, query: PageQuery
 ) -> Page[OrderSummaryPublic]:
-    statement = Select[*tuple[Any, ...]](
-        col(Order.id),
-        col(Order.number),
-        col(Order.status),
-        col(Order.lines),
-        col(Order.ended_at),
-        VENDOR_AMOUNT.label("vendor_amount"),
-    ).where(Order.vendor_id == vendor.id, ~IS_ORDER_ACTIVE)
-    connection = await transaction.session.connection()
-    rows = await connection.execute(
-        limit_newest_first(statement, col(Order.ended_at), col(Order.id), query)
-    )
-    return build_page(
-        rows.all(),
+    return await HISTORY_PAGINATOR.fetch_page(
+        transaction,
         query,
-        build_item=OrderSummaryPublic.model_validate,
-        get_key=lambda row: (row.ended_at, row.id),
+        lambda row: OrderSummaryPublic.model_validate(convert_row_to_dict(row)),
+        vendor_id=vendor.id,
     )

@@ -9,7 +9,8 @@ MEDIA_PATH = "/media"
 
 def format_relative_path(photo_id: UUID, size: PhotoSize) -> str:
     """The two-character prefix spreads files over 256 directories."""
-    return f"{photo_id.hex[:2]}/{photo_id.hex}-{size}.webp"
+    name = photo_id.hex
+    return f"{name[:2]}/{name}-{size}.webp"
 
 
 def build_public_photo(photo_id: UUID) -> PhotoPublic:

@@ -2,6 +2,7 @@
 
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlmodel import col, delete, select
 
 from rawan.accounts.models import User
@@ -14,10 +15,11 @@ from rawan.runtime.transaction import Transaction
 
 MAX_SAVED_PLACES = 20
 KIND_ORDER = list(SavedPlaceKind)
+SELECT_SAVED_PLACES = select(SavedPlace).where(col(SavedPlace.user_id) == bindparam("user_id"))
 
 
 async def list_saved_places(transaction: Transaction, user: User) -> list[SavedPlace]:
-    result = await transaction.session.exec(select(SavedPlace).where(SavedPlace.user_id == user.id))
+    result = await transaction.session.exec(SELECT_SAVED_PLACES, params={"user_id": user.id})
     return sorted(result, key=lambda saved: (KIND_ORDER.index(saved.kind), saved.created_at))
 
 

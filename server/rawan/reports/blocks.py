@@ -2,17 +2,27 @@
 
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, delete, select
 
 from rawan.accounts.models import Block, User
 from rawan.chat.threads import emit_pair_threads
+from rawan.core.database import AnyRow
 from rawan.core.errors import NotFoundError
-from rawan.core.pagination import Page, PageQuery, build_page, limit_newest_first
+from rawan.core.pagination import Page, PageQuery
 from rawan.photos.urls import build_photo_url
 from rawan.reports.errors import SelfBlockError
 from rawan.reports.schemas import BlockedUserPublic
+from rawan.runtime.paginator import Paginator
 from rawan.runtime.transaction import Transaction
+
+BLOCK_PAGINATOR = Paginator(
+    select(User.id, User.name, User.photo_id, Block.created_at)
+    .join(Block, col(Block.blocked_id) == User.id)
+    .where(col(Block.blocker_id) == bindparam("user_id")),
+    [col(Block.created_at), col(Block.blocked_id)],
+)
 
 
 async def block_user(transaction: Transaction, user: User, blocked_id: UUID) -> None:
@@ -40,23 +50,12 @@ async def unblock_user(transaction: Transaction, user: User, blocked_id: UUID) -
 async def list_blocked_users(
     transaction: Transaction, user: User, query: PageQuery
 ) -> Page[BlockedUserPublic]:
-    statement = (
-        select(User.id, User.name, User.photo_id, Block.created_at)
-        .join(Block, col(Block.blocked_id) == User.id)
-        .where(Block.blocker_id == user.id)
+    return await BLOCK_PAGINATOR.fetch_page(
+        transaction, query, _build_blocked_user, user_id=user.id
     )
-    result = await transaction.session.exec(
-        limit_newest_first(statement, col(Block.created_at), col(Block.blocked_id), query)
-    )
-    blocked_users = [
-        BlockedUserPublic(
-            id=user_id, name=name, photo_url=build_photo_url(photo_id), blocked_at=blocked_at
-        )
-        for user_id, name, photo_id, blocked_at in result
-    ]
-    return build_page(
-        blocked_users,
-        query,
-        build_item=lambda blocked_user: blocked_user,
-        get_key=lambda blocked_user: (blocked_user.blocked_at, blocked_user.id),
+
+
+def _build_blocked_user(row: AnyRow) -> BlockedUserPublic:
+    return BlockedUserPublic(
+        id=row.id, name=row.name, photo_url=build_photo_url(row.photo_id), blocked_at=row.created_at
     )

@@ -1,77 +1,102 @@
 """The restaurants that customers see."""
 
 import math
-from collections.abc import Sequence
 from typing import Annotated, Any
 from uuid import UUID
 
 from pydantic import Field, FiniteFloat, TypeAdapter
-from sqlalchemy import ColumnElement, Row
-from sqlmodel import col, func, literal, null, select, tuple_
+from sqlalchemy import ColumnElement, Double, String, all_, bindparam
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlmodel import col, func, null, select
 from sqlmodel.sql.expression import Select
 
+from rawan.core.database import AnyRow
 from rawan.core.errors import NotFoundError
-from rawan.core.pagination import Page, build_page, decode_cursor
+from rawan.core.pagination import Page
 from rawan.core.translations import Locale
 from rawan.geo.distance import EARTH_RADIUS_KM, calculate_distance_km
 from rawan.geo.schemas import Coordinates
 from rawan.photos.schemas import PhotoSize
 from rawan.photos.urls import build_photo_url
-from rawan.restaurants.menu import list_menu_items
+from rawan.restaurants.menu import SELECT_MENU, build_menu_page
 from rawan.restaurants.models import MenuItem, Restaurant, RestaurantStatus
 from rawan.restaurants.schemas import (
     MAX_MENU_PRICE,
+    MenuItemPublic,
     PositionQuery,
     RestaurantCardPublic,
     RestaurantPublic,
     RestaurantQuery,
     RestaurantSort,
 )
-from rawan.restaurants.search import build_match_condition
+from rawan.restaurants.search import build_match_condition, build_word_patterns
+from rawan.runtime.paginator import Paginator
 from rawan.runtime.transaction import Transaction
 
 KM_PER_DEGREE = math.radians(EARTH_RADIUS_KM)
 SORT_KEY_ADAPTER: TypeAdapter[tuple[bool, bool, int, float, UUID]] = TypeAdapter(
     tuple[bool, bool, Annotated[int, Field(ge=0, le=MAX_MENU_PRICE)], FiniteFloat, UUID]
 )
-CARD_COLUMNS = (
+
+IS_LISTED = col(Restaurant.status) == RestaurantStatus.APPROVED
+SELECT_PUBLIC_MENU = SELECT_MENU.where(col(Restaurant.id) == bindparam("restaurant_id"), IS_LISTED)
+
+NORTH_KM = (col(Restaurant.lat) - bindparam("lat")) * KM_PER_DEGREE
+EAST_KM = (col(Restaurant.lng) - bindparam("lng")) * bindparam("km_per_longitude_degree")
+DISTANCE_KM = func.sqrt(NORTH_KM * NORTH_KM + EAST_KM * EAST_KM, type_=Double)
+# Those in range sort before the rest, then open before closed. A `fee_weight` of 0 ignores the fee.
+SORT_KEY = (
+    col(Restaurant.delivery_radius_km) < DISTANCE_KM,
+    col(Restaurant.is_open).is_(False),
+    col(Restaurant.delivery_fee) * bindparam("fee_weight"),
+    DISTANCE_KM,
+    col(Restaurant.id),
+)
+SELECT_CARDS = Select[*tuple[Any, ...]](
     col(Restaurant.id),
     col(Restaurant.name),
     col(Restaurant.photo_id),
     col(Restaurant.lat),
     col(Restaurant.lng),
+    col(Restaurant.locality_names),
     col(Restaurant.delivery_fee),
     col(Restaurant.min_order),
     col(Restaurant.delivery_radius_km),
     col(Restaurant.is_open),
+).where(IS_LISTED)
+MATCHED_DISH = (
+    select(col(MenuItem.name))
+    .where(col(MenuItem.restaurant_id) == Restaurant.id)
+    .where(col(MenuItem.search_key).like(all_(bindparam("word_patterns", type_=ARRAY(String)))))
+    .order_by(col(MenuItem.item_index))
+    .limit(1)
+    .scalar_subquery()
+)
+BROWSE_PAGINATOR, SEARCH_PAGINATOR = (
+    Paginator(
+        SELECT_CARDS.add_columns(dish.label("matched_dish")),
+        SORT_KEY,
+        descending=False,
+        key_adapter=SORT_KEY_ADAPTER,
+    )
+    for dish in (null(), MATCHED_DISH)
 )
 
 
 async def list_restaurants(
     transaction: Transaction, query: RestaurantQuery, locale: Locale
 ) -> Page[RestaurantCardPublic]:
-    sort_key = _build_sort_key(query)
-    statement = (
-        Select[*tuple[Any, ...]](
-            *CARD_COLUMNS,
-            col(Restaurant.locality_names)[locale.value].as_string().label("locality"),
-            _build_matched_dish_column(query).label("matched_dish"),
-            *(column.label(None) for column in sort_key),
-        )
-        .where(*_build_filters(query))
-        .order_by(*sort_key)
-        .limit(query.limit + 1)
-    )
-    if query.cursor is not None:
-        cursor_key = decode_cursor(query.cursor, SORT_KEY_ADAPTER)
-        statement = statement.where(tuple_(*sort_key) > tuple_(*map(literal, cursor_key)))
-
-    connection = await transaction.session.connection()
-    return build_page(
-        (await connection.execute(statement)).all(),
+    paginator = SEARCH_PAGINATOR if query.q else BROWSE_PAGINATOR
+    return await paginator.fetch_page(
+        transaction,
         query,
-        build_item=lambda row: _build_card(row, query),
-        get_key=lambda row: row[-len(sort_key) :],
+        lambda row: _build_card(row, query, locale),
+        *_build_filters(query),
+        lat=query.lat,
+        lng=query.lng,
+        km_per_longitude_degree=KM_PER_DEGREE * math.cos(math.radians(query.lat)),
+        fee_weight=int(query.sort == RestaurantSort.LOWEST_FEE),
+        word_patterns=build_word_patterns(query.q),
     )
 
 
@@ -82,11 +107,12 @@ async def get_listed_restaurant(transaction: Transaction, restaurant_id: UUID) -
     return restaurant
 
 
-async def list_public_menu_items(
-    transaction: Transaction, restaurant_id: UUID
-) -> Sequence[MenuItem]:
-    restaurant = await get_listed_restaurant(transaction, restaurant_id)
-    return await list_menu_items(transaction, restaurant.id)
+async def load_public_menu(transaction: Transaction, restaurant_id: UUID) -> Page[MenuItemPublic]:
+    rows = await transaction.fetch_rows(SELECT_PUBLIC_MENU, restaurant_id=restaurant_id)
+    if not rows:
+        # Raises unless the cause is an empty menu.
+        await get_listed_restaurant(transaction, restaurant_id)
+    return build_menu_page(rows)
 
 
 async def load_restaurant_public(
@@ -112,25 +138,8 @@ async def load_restaurant_public(
     )
 
 
-def _build_sort_key(query: RestaurantQuery) -> list[ColumnElement[Any]]:
-    """Sort those in range before the rest, then open before closed, then by `query.sort`."""
-    north_km = (col(Restaurant.lat) - query.lat) * KM_PER_DEGREE
-    east_km = (col(Restaurant.lng) - query.lng) * (
-        KM_PER_DEGREE * math.cos(math.radians(query.lat))
-    )
-    distance_km = func.sqrt(north_km * north_km + east_km * east_km)
-    is_sorted_by_fee = query.sort == RestaurantSort.LOWEST_FEE
-    return [
-        distance_km > Restaurant.delivery_radius_km,
-        col(Restaurant.is_open).is_(False),
-        col(Restaurant.delivery_fee) * int(is_sorted_by_fee),
-        distance_km,
-        col(Restaurant.id).label("sort_id"),
-    ]
-
-
 def _build_filters(query: RestaurantQuery) -> list[ColumnElement[bool]]:
-    filters = [col(Restaurant.status) == RestaurantStatus.APPROVED]
+    filters: list[ColumnElement[bool]] = []
     if query.open_only:
         filters.append(col(Restaurant.is_open).is_(True))
     if query.q:
@@ -142,26 +151,13 @@ def _build_filters(query: RestaurantQuery) -> list[ColumnElement[bool]]:
     return filters
 
 
-def _build_matched_dish_column(query: RestaurantQuery) -> ColumnElement[Any]:
-    if not query.q:
-        return null()
-    return (
-        select(col(MenuItem.name))
-        .where(col(MenuItem.restaurant_id) == Restaurant.id)
-        .where(build_match_condition(col(MenuItem.search_key), query.q))
-        .order_by(col(MenuItem.item_index))
-        .limit(1)
-        .scalar_subquery()
-    )
-
-
-def _build_card(row: Row[*tuple[Any, ...]], query: RestaurantQuery) -> RestaurantCardPublic:
+def _build_card(row: AnyRow, query: RestaurantQuery, locale: Locale) -> RestaurantCardPublic:
     distance_km = calculate_distance_km(row, query)
     return RestaurantCardPublic(
         id=row.id,
         name=row.name,
         photo_url=build_photo_url(row.photo_id),
-        locality=row.locality,
+        locality=row.locality_names[locale],
         delivery_fee=row.delivery_fee,
         min_order=row.min_order,
         is_open=row.is_open,

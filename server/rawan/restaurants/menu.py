@@ -4,15 +4,18 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlmodel import col, select
 
 from rawan.accounts.models import User
+from rawan.core.database import AnyRow
 from rawan.core.errors import NotFoundError
+from rawan.core.pagination import Page
 from rawan.photos.models import PhotoPurpose
 from rawan.photos.service import replace_attached_photos
 from rawan.photos.urls import build_photo_url
 from rawan.restaurants.errors import MenuItemLimitError
-from rawan.restaurants.models import MenuItem
+from rawan.restaurants.models import MenuItem, Restaurant
 from rawan.restaurants.schemas import (
     MenuCategoryUpdate,
     MenuItemCreate,
@@ -24,20 +27,25 @@ from rawan.restaurants.service import get_own_restaurant
 from rawan.runtime.transaction import Transaction
 
 MAX_MENU_ITEMS = 500
+SELECT_MENU = (
+    select(MenuItem)
+    .join(Restaurant)
+    .order_by(col(MenuItem.category_index), col(MenuItem.item_index))
+)
+SELECT_OWN_MENU = SELECT_MENU.where(col(Restaurant.owner_id) == bindparam("owner_id"))
 
 
 async def list_menu_items(transaction: Transaction, restaurant_id: UUID) -> Sequence[MenuItem]:
-    result = await transaction.session.exec(
-        select(MenuItem)
-        .where(MenuItem.restaurant_id == restaurant_id)
-        .order_by(col(MenuItem.category_index), col(MenuItem.item_index))
-    )
+    result = await transaction.session.exec(SELECT_MENU.where(Restaurant.id == restaurant_id))
     return result.all()
 
 
-async def list_own_menu_items(transaction: Transaction, user: User) -> Sequence[MenuItem]:
-    restaurant = await get_own_restaurant(transaction, user.id)
-    return await list_menu_items(transaction, restaurant.id)
+async def load_own_menu(transaction: Transaction, user: User) -> Page[MenuItemPublic]:
+    rows = await transaction.fetch_rows(SELECT_OWN_MENU, owner_id=user.id)
+    if not rows:
+        # Raises unless the cause is an empty menu.
+        await get_own_restaurant(transaction, user.id)
+    return build_menu_page(rows)
 
 
 async def create_menu_item(
@@ -102,7 +110,11 @@ async def rename_category(
     return await list_menu_items(transaction, restaurant.id)
 
 
-def build_menu_item_public(item: MenuItem) -> MenuItemPublic:
+def build_menu_page(items: Sequence[MenuItem | AnyRow]) -> Page[MenuItemPublic]:
+    return Page(items=[build_menu_item_public(item) for item in items])
+
+
+def build_menu_item_public(item: MenuItem | AnyRow) -> MenuItemPublic:
     return MenuItemPublic(
         id=item.id,
         restaurant_id=item.restaurant_id,

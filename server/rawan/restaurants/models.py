@@ -52,7 +52,15 @@ class MenuItem(Table, table=True):
     """A menu is ordered by `category_index`, which a category's items share, then `item_index`."""
 
     __tablename__ = "menu_items"
-    __table_args__ = (UniqueConstraint("restaurant_id", "client_id"),)
+    __table_args__ = (
+        UniqueConstraint("restaurant_id", "client_id"),
+        Index(
+            None,
+            "search_key",
+            postgresql_using="gin",
+            postgresql_ops={"search_key": "gin_trgm_ops"},
+        ),
+    )
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     restaurant_id: UUID = Field(foreign_key="restaurants.id")

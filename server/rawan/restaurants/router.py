@@ -1,4 +1,3 @@
-from collections.abc import Sequence
 from http import HTTPStatus
 from typing import Annotated
 from uuid import UUID
@@ -8,7 +7,6 @@ from fastapi import APIRouter, Query
 from rawan.accounts.dependencies import CurrentUser
 from rawan.core.pagination import Page
 from rawan.restaurants import browsing, menu, service
-from rawan.restaurants.models import MenuItem
 from rawan.restaurants.schemas import (
     MenuCategoryUpdate,
     MenuItemAvailabilityUpdate,
@@ -70,7 +68,7 @@ async def set_restaurant_open(
 
 @router.get("/me/menu")
 async def get_own_menu(transaction: TransactionDep, user: CurrentUser) -> Page[MenuItemPublic]:
-    return _build_menu_page(await menu.list_own_menu_items(transaction, user))
+    return await menu.load_own_menu(transaction, user)
 
 
 @router.post("/me/menu", status_code=HTTPStatus.CREATED)
@@ -84,7 +82,7 @@ async def create_menu_item(
 async def rename_menu_category(
     body: MenuCategoryUpdate, transaction: TransactionDep, user: CurrentUser
 ) -> Page[MenuItemPublic]:
-    return _build_menu_page(await menu.rename_category(transaction, user, body))
+    return menu.build_menu_page(await menu.rename_category(transaction, user, body))
 
 
 @router.put("/me/menu/{item_id}")
@@ -123,8 +121,4 @@ async def get_restaurant(
 async def get_menu(
     restaurant_id: UUID, transaction: TransactionDep, _user: CurrentUser
 ) -> Page[MenuItemPublic]:
-    return _build_menu_page(await browsing.list_public_menu_items(transaction, restaurant_id))
-
-
-def _build_menu_page(items: Sequence[MenuItem]) -> Page[MenuItemPublic]:
-    return Page(items=[menu.build_menu_item_public(item) for item in items])
+    return await browsing.load_public_menu(transaction, restaurant_id)

@@ -59,8 +59,13 @@ def build_name_key(name: str) -> str:
     return "".join(f" {term}" for word in words for term in SYNONYMS_BY_WORD.get(word, [word]))
 
 
-def build_match_condition(name_key_column: Mapped[str], query: str) -> ColumnElement[bool]:
-    """Require each word of `query` to be the prefix of a word in `name_key_column`."""
+def build_word_patterns(query: str) -> list[str]:
+    """Build a LIKE pattern for each word of `query`, as the prefix of a word in a name key."""
     # A search key is alphanumeric, so it has no LIKE metacharacter.
-    conditions = [name_key_column.like(f"% {word}%") for word in build_search_key(query).split()]
+    return [f"% {word}%" for word in build_search_key(query).split()]
+
+
+def build_match_condition(name_key_column: Mapped[str], query: str) -> ColumnElement[bool]:
+    """Require every word pattern of `query`. Unlike LIKE ALL, this can use a trigram index."""
+    conditions = [name_key_column.like(pattern) for pattern in build_word_patterns(query)]
     return and_(*conditions) if conditions else false()

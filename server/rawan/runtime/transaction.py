@@ -1,13 +1,16 @@
 """The transaction boundary that routes, socket handlers and tasks share."""
 
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Sequence
 from contextlib import asynccontextmanager
 from dataclasses import dataclass, field
 from datetime import datetime
 
+from sqlalchemy import Executable
+from sqlalchemy.orm import Session
 from sqlmodel import func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from rawan.core.database import AnyRow
 from rawan.realtime.events import EventBuffer
 from rawan.runtime.context import Runtime
 
@@ -25,6 +28,19 @@ class Transaction:
         """Commit, then emit the queued socket events."""
         await self.session.commit()
         await self.events.flush_events(self.runtime.socket_server)
+
+    async def fetch_rows(self, statement: Executable, **parameters: object) -> Sequence[AnyRow]:
+        """Return read-only rows of columns, which cost far less than model instances.
+
+        Define a frequent `statement` at module level, with a `bindparam` for each of `parameters`:
+        building a statement takes about as long as running it.
+        """
+
+        def execute_statement(session: Session) -> Sequence[AnyRow]:
+            session.flush()
+            return session.connection().execute(statement, parameters).all()
+
+        return await self.session.run_sync(execute_statement)
 
     async def acquire_lock(self, key: str) -> None:
         """Serialize transactions that use `key`, where no row exists to lock."""

@@ -138,4 +138,4 @@ async def test_query_count_does_not_grow_with_the_menu(vendor, runtime, sql_stat
 
     names = await list_menu_values(vendor, "name")
 
-    assert (len(names), len(sql_statements)) == (300, 3)
+    assert (len(names), len(sql_statements)) == (300, 2)

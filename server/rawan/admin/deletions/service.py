@@ -1,21 +1,34 @@
 """The queue of deletion requests."""
 
+from typing import Any
 from uuid import UUID
 
 import structlog
-from sqlmodel import col, or_, select, update
+from sqlmodel import col, or_, update
+from sqlmodel.sql.expression import Select
 
 from rawan.account_deletion.job_erasure import select_job_ids
 from rawan.account_deletion.service import build_deletion_request, complete_deletion
 from rawan.accounts.errors import SmsUnavailableError
 from rawan.accounts.models import User
 from rawan.admin.audit import record_admin_action
+from rawan.admin.contacts import build_contact, get_contact_columns
 from rawan.admin.deletions.schemas import AdminDeletionRequestPublic
 from rawan.admin.models import AuditAction, AuditEntry
-from rawan.admin.schemas import build_contact
-from rawan.core.pagination import Page, PageQuery, build_page, limit_oldest_first
+from rawan.core.database import AnyRow
+from rawan.core.pagination import Page, PageQuery
 from rawan.core.translations import translate_message
+from rawan.runtime.paginator import Paginator
 from rawan.runtime.transaction import Transaction
+
+REQUESTED_AT = col(User.deletion_requested_at)
+REQUEST_PAGINATOR = Paginator(
+    Select[*tuple[Any, ...]](*get_contact_columns(User), REQUESTED_AT).where(
+        REQUESTED_AT.is_not(None)
+    ),
+    [REQUESTED_AT, col(User.id)],
+    descending=False,
+)
 
 logger = structlog.get_logger()
 
@@ -23,17 +36,7 @@ logger = structlog.get_logger()
 async def list_deletion_requests(
     transaction: Transaction, query: PageQuery
 ) -> Page[AdminDeletionRequestPublic]:
-    requested_at = col(User.deletion_requested_at)
-    statement = select(User).where(requested_at.is_not(None))
-    result = await transaction.session.exec(
-        limit_oldest_first(statement, requested_at, col(User.id), query)
-    )
-    return build_page(
-        result.all(),
-        query,
-        build_item=_build_request_public,
-        get_key=lambda user: (user.deletion_requested_at, user.id),
-    )
+    return await REQUEST_PAGINATOR.fetch_page(transaction, query, _build_request_public)
 
 
 async def complete_deletion_request(transaction: Transaction, admin: User, user_id: UUID) -> None:
@@ -55,7 +58,6 @@ async def complete_deletion_request(transaction: Transaction, admin: User, user_
         logger.warning("deletion_confirmation_failed", user_id=str(user_id))
 
 
-def _build_request_public(user: User) -> AdminDeletionRequestPublic:
-    assert user.deletion_requested_at is not None
+def _build_request_public(user: AnyRow) -> AdminDeletionRequestPublic:
     request = build_deletion_request(user.deletion_requested_at)
-    return AdminDeletionRequestPublic(**dict(request), **dict(build_contact(user)))
+    return AdminDeletionRequestPublic(**vars(request), **vars(build_contact(user)))

@@ -1,8 +1,11 @@
 """The review of drivers."""
 
+from typing import Any
 from uuid import UUID
 
-from sqlmodel import col, select
+from sqlalchemy import bindparam
+from sqlmodel import col
+from sqlmodel.sql.expression import Select
 
 from rawan.accounts.models import Role, User
 from rawan.accounts.service import grant_role, lock_user
@@ -13,8 +16,9 @@ from rawan.admin.drivers.schemas import (
     AdminDriverSummaryPublic,
 )
 from rawan.admin.models import AuditAction
+from rawan.core.database import AnyRow, convert_row_to_dict
 from rawan.core.errors import NotFoundError
-from rawan.core.pagination import Page, build_page, limit_newest_first
+from rawan.core.pagination import Page
 from rawan.dispatch.availability import set_driver_offline
 from rawan.dispatch.transitions import TransitionTable, check_transition
 from rawan.drivers.cnic import decrypt_cnic
@@ -23,6 +27,7 @@ from rawan.drivers.service import build_driver_profile, lock_driver_if_exists
 from rawan.notifications.models import NotificationTarget
 from rawan.notifications.service import notify_user
 from rawan.photos.urls import build_photo_url
+from rawan.runtime.paginator import Paginator
 from rawan.runtime.transaction import Transaction
 
 REVIEW_TRANSITIONS: TransitionTable[DriverStatus] = {
@@ -35,23 +40,28 @@ AUDIT_ACTIONS = {
     DriverStatus.REJECTED: AuditAction.REJECT_DRIVER,
     DriverStatus.SUSPENDED: AuditAction.SUSPEND_DRIVER,
 }
+DRIVER_PAGINATOR = Paginator(
+    Select[*tuple[Any, ...]](
+        col(User.id),
+        col(User.name),
+        col(User.photo_id),
+        col(DriverProfile.vehicle_type),
+        col(DriverProfile.plate),
+        col(DriverProfile.status),
+        col(DriverProfile.online),
+        col(DriverProfile.applied_at),
+    )
+    .join_from(DriverProfile, User)
+    .where(col(DriverProfile.status) == bindparam("status")),
+    [col(DriverProfile.applied_at), col(DriverProfile.user_id)],
+)
 
 
 async def list_drivers(
     transaction: Transaction, query: AdminDriverQuery
 ) -> Page[AdminDriverSummaryPublic]:
-    statement = (
-        select(DriverProfile, col(User.name), col(User.photo_id))
-        .join(User)
-        .where(DriverProfile.status == query.status)
-    )
-    applied_at, user_id = col(DriverProfile.applied_at), col(DriverProfile.user_id)
-    rows = await transaction.session.exec(limit_newest_first(statement, applied_at, user_id, query))
-    return build_page(
-        rows.all(),
-        query,
-        build_item=lambda row: _build_summary(*row),
-        get_key=lambda row: (row[0].applied_at, row[0].user_id),
+    return await DRIVER_PAGINATOR.fetch_page(
+        transaction, query, _build_summary, status=query.status
     )
 
 
@@ -98,9 +108,7 @@ async def review_driver(
     return await load_driver(transaction, driver_id)
 
 
-def _build_summary(
-    driver: DriverProfile, name: str, photo_id: UUID | None
-) -> AdminDriverSummaryPublic:
+def _build_summary(row: AnyRow) -> AdminDriverSummaryPublic:
     return AdminDriverSummaryPublic(
-        **driver.model_dump(), id=driver.user_id, name=name, photo_url=build_photo_url(photo_id)
+        **convert_row_to_dict(row), photo_url=build_photo_url(row.photo_id)
     )

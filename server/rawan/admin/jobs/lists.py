@@ -1,32 +1,25 @@
 """The rides and orders that an admin monitors."""
 
-from datetime import datetime
-from typing import Any, cast
-from uuid import UUID
+from typing import Any
 
-from sqlalchemy import RowMapping, SQLColumnExpression
+from sqlalchemy import Select, bindparam
 from sqlalchemy.orm import Mapped
-from sqlmodel import col, func
-from sqlmodel.sql.expression import Select
+from sqlmodel import col, func, select
 
 from rawan.accounts.models import User
-from rawan.activity.service import ORDERS_QUERY, RIDES_QUERY
+from rawan.activity.service import JOB_QUERIES, JobTable
 from rawan.admin.jobs.schemas import AdminJobSummaryPublic
+from rawan.core.database import NOW_PARAMETER, AnyRow, convert_row_to_dict
 from rawan.core.pagination import (
     Page,
     PageQuery,
-    build_page,
-    limit_newest_first,
-    limit_oldest_first,
 )
 from rawan.dispatch.deadlines import OVERDUE_DELAY
 from rawan.orders.models import IS_ORDER_CANCELLED_AFTER_PICKUP, Order
 from rawan.rides.models import IS_RIDE_CANCELLED_AFTER_PICKUP, Ride
+from rawan.runtime.paginator import Paginator, fetch_merged_page
 from rawan.runtime.transaction import Transaction
 
-JobTable = type[Ride] | type[Order]
-JOB_TABLES: tuple[JobTable, ...] = (Ride, Order)
-BASE_QUERIES = {Ride: RIDES_QUERY, Order: ORDERS_QUERY}
 REASON_COLUMNS: dict[JobTable, Mapped[str | None]] = {
     Ride: col(Ride.cancel_reason),
     Order: col(Order.end_reason),
@@ -37,56 +30,52 @@ CANCELLED_CONDITIONS = {
 }
 
 
+def _select_jobs(table: JobTable) -> Select[*tuple[Any, ...]]:
+    return JOB_QUERIES[table].add_columns(
+        select(User.name).where(User.id == table.customer_id).label("customer_name"),
+        (col(table.overdue_at) <= NOW_PARAMETER).is_(True).label("is_overdue"),
+        REASON_COLUMNS[table].label("end_reason"),
+    )
+
+
+def _build_live_paginator(table: JobTable) -> Paginator:
+    # A job that nobody has accepted has no overdue_at, and expires well within OVERDUE_DELAY.
+    sort_time = func.coalesce(table.overdue_at, col(table.updated_at) + OVERDUE_DELAY)
+    statement = _select_jobs(table).where(col(table.ended_at).is_(None))
+    return Paginator(statement, [sort_time, col(table.id)], descending=False)
+
+
+def _build_cancelled_paginator(table: JobTable) -> Paginator:
+    statement = _select_jobs(table).where(
+        CANCELLED_CONDITIONS[table], col(table.ended_at) >= bindparam("day_start")
+    )
+    return Paginator(statement, [col(table.ended_at), col(table.id)])
+
+
+LIVE_JOB_PAGINATORS = [_build_live_paginator(table) for table in JOB_QUERIES]
+CANCELLED_JOB_PAGINATORS = [_build_cancelled_paginator(table) for table in JOB_QUERIES]
+
+
 async def list_live_jobs(transaction: Transaction, query: PageQuery) -> Page[AdminJobSummaryPublic]:
     """List active jobs by the time at which they become overdue."""
-    connection = await transaction.session.connection()
-    rows: list[RowMapping] = []
-    for table in JOB_TABLES:
-        # A job that nobody has accepted has no overdue_at, and expires well within OVERDUE_DELAY.
-        sort_time = func.coalesce(table.overdue_at, col(table.updated_at) + OVERDUE_DELAY)
-        statement = _select_jobs(transaction, table, sort_time).where(col(table.ended_at).is_(None))
-        page_statement = limit_oldest_first(statement, sort_time, col(table.id), query)
-        rows += (await connection.execute(page_statement)).mappings()
-    return _build_job_page(sorted(rows, key=_get_sort_key), query)
+    return await fetch_merged_page(
+        transaction, LIVE_JOB_PAGINATORS, query, _build_job_summary, now=transaction.now
+    )
 
 
 async def list_cancelled_jobs(
     transaction: Transaction, query: PageQuery
 ) -> Page[AdminJobSummaryPublic]:
     """List today's cancellations after pickup, newest first."""
-    day_start = transaction.runtime.region.get_day_start(transaction.now)
-    connection = await transaction.session.connection()
-    rows: list[RowMapping] = []
-    for table in JOB_TABLES:
-        ended_at = col(table.ended_at)
-        statement = _select_jobs(transaction, table, ended_at).where(
-            CANCELLED_CONDITIONS[table], ended_at >= day_start
-        )
-        page_statement = limit_newest_first(statement, ended_at, col(table.id), query)
-        rows += (await connection.execute(page_statement)).mappings()
-    return _build_job_page(sorted(rows, key=_get_sort_key, reverse=True), query)
-
-
-def _select_jobs(
-    transaction: Transaction, table: JobTable, sort_time: SQLColumnExpression[Any]
-) -> Select[*tuple[Any, ...]]:
-    statement = BASE_QUERIES[table].add_columns(
-        col(User.name).label("customer_name"),
-        (col(table.overdue_at) <= transaction.now).is_(True).label("is_overdue"),
-        REASON_COLUMNS[table].label("end_reason"),
-        sort_time.label("sort_time"),
-    )
-    return cast(Select[*tuple[Any, ...]], statement.join(User, col(User.id) == table.customer_id))
-
-
-def _build_job_page(rows: list[RowMapping], query: PageQuery) -> Page[AdminJobSummaryPublic]:
-    return build_page(
-        rows,
+    return await fetch_merged_page(
+        transaction,
+        CANCELLED_JOB_PAGINATORS,
         query,
-        build_item=lambda row: AdminJobSummaryPublic.model_validate(dict(row)),
-        get_key=_get_sort_key,
+        _build_job_summary,
+        now=transaction.now,
+        day_start=transaction.runtime.region.get_day_start(transaction.now),
     )
 
 
-def _get_sort_key(row: RowMapping) -> tuple[datetime, UUID]:
-    return row["sort_time"], row["id"]
+def _build_job_summary(row: AnyRow) -> AdminJobSummaryPublic:
+    return AdminJobSummaryPublic.model_validate(convert_row_to_dict(row))

@@ -5,9 +5,10 @@ from uuid import UUID
 
 from rawan.accounts.models import User
 from rawan.admin.audit import record_admin_action
+from rawan.admin.contacts import build_contact
 from rawan.admin.jobs.schemas import AdminOrderPublic, AdminRidePublic
 from rawan.admin.models import AuditAction
-from rawan.admin.schemas import ContactPublic, build_contact
+from rawan.admin.schemas import ContactPublic
 from rawan.core.errors import NotFoundError
 from rawan.drivers.models import DriverProfile
 from rawan.orders.cancellation import cancel_order_as_admin

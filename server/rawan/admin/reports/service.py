@@ -1,46 +1,54 @@
 """The review of reports, and the removal of listings."""
 
+from typing import Any
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlalchemy.orm import aliased
-from sqlmodel import col, select
+from sqlmodel import col, func, select
+from sqlmodel.sql.expression import Select
 
 from rawan.accounts.models import User
 from rawan.admin.audit import record_admin_action
+from rawan.admin.contacts import ContactRecord, build_contact, get_contact_columns
 from rawan.admin.models import AuditAction
 from rawan.admin.reports.schemas import AdminReportPublic, AdminReportQuery, ReportedListingPublic
-from rawan.admin.schemas import build_contact
+from rawan.core.database import AnyRow
 from rawan.core.errors import InvalidTransitionError, NotFoundError
-from rawan.core.pagination import Page, build_page, limit_newest_first
+from rawan.core.pagination import Page
 from rawan.listings.models import Listing
 from rawan.listings.service import check_not_removed, lock_listing, remove_listing
+from rawan.listings.summaries import COVER_PHOTO_ID
 from rawan.notifications.models import NotificationTarget
 from rawan.notifications.service import notify_user
 from rawan.photos.urls import build_photo_url
 from rawan.reports.models import Report, ReportStatus
+from rawan.runtime.paginator import Paginator
 from rawan.runtime.transaction import Transaction
 
 Reporter = aliased(User)
 REPORTS_QUERY = (
-    select(Report, Reporter, User, Listing)
+    Select[*tuple[Any, ...]](
+        Report,
+        func.row(*get_contact_columns(Reporter)).label("reporter"),
+        func.row(*get_contact_columns(User)).label("reported_user"),
+        col(Listing.title).label("listing_title"),
+        col(Listing.status).label("listing_status"),
+        COVER_PHOTO_ID,
+    )
     .join_from(Report, Reporter, col(Reporter.id) == Report.reporter_id)
     .join(User, col(User.id) == Report.reported_user_id)
     .outerjoin(Listing, col(Listing.id) == Report.listing_id)
+    .where(col(Report.status) == bindparam("status"))
 )
+REPORT_PAGINATOR = Paginator(REPORTS_QUERY, [col(Report.created_at), col(Report.id)])
 
 
 async def list_reports(
     transaction: Transaction, query: AdminReportQuery
 ) -> Page[AdminReportPublic]:
-    statement = REPORTS_QUERY.where(Report.status == query.status)
-    result = await transaction.session.exec(
-        limit_newest_first(statement, col(Report.created_at), col(Report.id), query)
-    )
-    return build_page(
-        result.all(),
-        query,
-        build_item=lambda row: _build_report_public(*row),
-        get_key=lambda row: (row[0].created_at, row[0].id),
+    return await REPORT_PAGINATOR.fetch_page(
+        transaction, query, _build_report_public, status=query.status
     )
 
 
@@ -103,17 +111,23 @@ async def _close_and_notify_reporter(transaction: Transaction, report: Report) -
     )
 
 
-def _build_report_public(
-    report: Report, reporter: User, reported_user: User, listing: Listing | None
-) -> AdminReportPublic:
+def _build_report_public(row: AnyRow) -> AdminReportPublic:
     return AdminReportPublic(
-        **dict(report),
-        reporter=build_contact(reporter),
-        reported_user=build_contact(reported_user),
-        listing=None if listing is None else _build_listing_public(listing),
+        id=row.id,
+        status=row.status,
+        reason=row.reason,
+        note=row.note,
+        reporter=build_contact(ContactRecord(*row.reporter)),
+        reported_user=build_contact(ContactRecord(*row.reported_user)),
+        listing=None if row.listing_id is None else _build_listing_public(row),
+        created_at=row.created_at,
     )
 
 
-def _build_listing_public(listing: Listing) -> ReportedListingPublic:
-    thumbnail_url = build_photo_url(next(iter(listing.photo_ids), None))
-    return ReportedListingPublic(**dict(listing), thumbnail_url=thumbnail_url)
+def _build_listing_public(row: AnyRow) -> ReportedListingPublic:
+    return ReportedListingPublic(
+        id=row.listing_id,
+        title=row.listing_title,
+        status=row.listing_status,
+        thumbnail_url=build_photo_url(row.cover_photo_id),
+    )

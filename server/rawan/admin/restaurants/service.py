@@ -1,8 +1,11 @@
 """Review of restaurant applications, and suspension of restaurants."""
 
+from typing import Any
 from uuid import UUID
 
-from sqlmodel import col, select
+from sqlalchemy import bindparam
+from sqlmodel import col
+from sqlmodel.sql.expression import Select
 
 from rawan.accounts.models import Role, User
 from rawan.accounts.service import grant_role, lock_user
@@ -13,22 +16,24 @@ from rawan.admin.restaurants.schemas import (
     AdminRestaurantPublic,
     AdminRestaurantQuery,
 )
+from rawan.core.database import AnyRow, convert_row_to_dict
 from rawan.core.errors import NotFoundError
-from rawan.core.pagination import Page, build_page, limit_newest_first
+from rawan.core.pagination import Page
 from rawan.dispatch.transitions import TransitionTable, check_transition
 from rawan.notifications.models import NotificationTarget
 from rawan.notifications.service import notify_user
 from rawan.orders.cancellation import lock_orders_before_pickup
 from rawan.orders.lifecycle import abort_order
 from rawan.orders.schemas import OrderEndCause
+from rawan.photos.schemas import PhotoSize
 from rawan.photos.urls import build_photo_url
 from rawan.restaurants.menu import build_menu_item_public, list_menu_items
 from rawan.restaurants.models import Restaurant, RestaurantStatus
 from rawan.restaurants.service import (
-    build_own_restaurant_public,
     emit_restaurant_update,
     get_own_restaurant,
 )
+from rawan.runtime.paginator import Paginator
 from rawan.runtime.transaction import Transaction
 
 DECISION_TRANSITIONS: TransitionTable[RestaurantStatus] = {
@@ -41,31 +46,34 @@ AUDIT_ACTIONS = {
     RestaurantStatus.REJECTED: AuditAction.REJECT_RESTAURANT,
     RestaurantStatus.SUSPENDED: AuditAction.SUSPEND_RESTAURANT,
 }
-RESTAURANT_QUERY = select(Restaurant, User).join(User).where(col(User.deleted_at).is_(None))
+RESTAURANT_QUERY = (
+    Select[*tuple[Any, ...]](
+        Restaurant, col(User.name).label("owner_name"), col(User.phone).label("owner_phone")
+    )
+    .join(User)
+    .where(col(User.deleted_at).is_(None))
+)
+RESTAURANT_PAGINATOR = Paginator(
+    RESTAURANT_QUERY.where(col(Restaurant.status) == bindparam("status")),
+    [col(Restaurant.applied_at), col(Restaurant.id)],
+)
 
 
 async def list_restaurants(
     transaction: Transaction, query: AdminRestaurantQuery
 ) -> Page[AdminRestaurantPublic]:
-    statement = RESTAURANT_QUERY.where(Restaurant.status == query.status)
-    result = await transaction.session.exec(
-        limit_newest_first(statement, col(Restaurant.applied_at), col(Restaurant.id), query)
-    )
-    return build_page(
-        result.all(),
-        query,
-        build_item=lambda row: _build_restaurant_public(*row),
-        get_key=lambda row: (row[0].applied_at, row[0].id),
+    return await RESTAURANT_PAGINATOR.fetch_page(
+        transaction, query, _build_restaurant_public, status=query.status
     )
 
 
 async def load_restaurant_detail(
     transaction: Transaction, restaurant_id: UUID
 ) -> AdminRestaurantDetailPublic:
-    restaurant, owner = await _get_restaurant_and_owner(transaction, restaurant_id)
+    restaurant = await _load_restaurant_public(transaction, restaurant_id)
     items = await list_menu_items(transaction, restaurant.id)
     return AdminRestaurantDetailPublic(
-        **dict(_build_restaurant_public(restaurant, owner)),
+        **dict(restaurant),
         menu_items=[build_menu_item_public(item) for item in items],
     )
 
@@ -78,8 +86,8 @@ async def set_restaurant_status(
     reason: str | None = None,
 ) -> AdminRestaurantPublic:
     """Apply a decision. A suspension also cancels the orders that have not been picked up."""
-    _, owner = await _get_restaurant_and_owner(transaction, restaurant_id)
-    await lock_user(transaction, owner.id)
+    owner_id = (await _load_restaurant_public(transaction, restaurant_id)).owner_id
+    owner = await lock_user(transaction, owner_id)
     # Orders are locked before their restaurant, as in the vendor's own requests.
     orders = await lock_orders_before_pickup(transaction, owner.id)
     restaurant = await get_own_restaurant(transaction, owner.id, lock=True)
@@ -91,7 +99,7 @@ async def set_restaurant_status(
     for order in orders:
         await abort_order(transaction, order, OrderEndCause.RESTAURANT_SUSPENDED)
     await _publish_decision(transaction, admin, restaurant)
-    return _build_restaurant_public(restaurant, owner)
+    return await _load_restaurant_public(transaction, restaurant_id)
 
 
 async def _publish_decision(transaction: Transaction, admin: User, restaurant: Restaurant) -> None:
@@ -114,19 +122,18 @@ async def _publish_decision(transaction: Transaction, admin: User, restaurant: R
     )
 
 
-async def _get_restaurant_and_owner(
+async def _load_restaurant_public(
     transaction: Transaction, restaurant_id: UUID
-) -> tuple[Restaurant, User]:
-    result = await transaction.session.exec(RESTAURANT_QUERY.where(Restaurant.id == restaurant_id))
-    if (row := result.first()) is None:
+) -> AdminRestaurantPublic:
+    rows = await transaction.fetch_rows(RESTAURANT_QUERY.where(Restaurant.id == restaurant_id))
+    if not rows:
         raise NotFoundError(f"restaurant {restaurant_id} does not exist")
-    return row
+    return _build_restaurant_public(rows[0])
 
 
-def _build_restaurant_public(restaurant: Restaurant, owner: User) -> AdminRestaurantPublic:
+def _build_restaurant_public(row: AnyRow) -> AdminRestaurantPublic:
     return AdminRestaurantPublic(
-        **dict(build_own_restaurant_public(restaurant)),
-        thumbnail_url=build_photo_url(restaurant.photo_id),
-        owner_name=owner.name,
-        owner_phone=owner.phone,
+        **convert_row_to_dict(row),
+        photo_url=build_photo_url(row.photo_id, PhotoSize.FULL),
+        thumbnail_url=build_photo_url(row.photo_id),
     )

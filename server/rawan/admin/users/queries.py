@@ -1,19 +1,22 @@
 """User search and one user's detail."""
 
 import re
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ColumnElement
 from sqlmodel import and_, col, false, func, or_, select
+from sqlmodel.sql.expression import Select
 
 from rawan.account_deletion.service import build_deletion_status
 from rawan.accounts.models import User
+from rawan.admin.contacts import build_contact, get_contact_columns
 from rawan.admin.models import AuditAction, AuditEntry
-from rawan.admin.schemas import ContactPublic, build_contact
+from rawan.admin.schemas import ContactPublic
 from rawan.admin.users.schemas import AdminUserPublic, AdminUserQuery, UserRestaurantPublic
 from rawan.core.errors import NotFoundError
-from rawan.core.fields import PHONE_PREFIX_PATTERN
-from rawan.core.pagination import Page, build_page, limit_newest_first
+from rawan.core.fields import PHONE_PATTERN, PHONE_PREFIX_PATTERN, parse_phone
+from rawan.core.pagination import Page
 from rawan.core.text import build_search_key, remove_separators
 from rawan.drivers.models import DriverProfile
 from rawan.listings.models import Listing, ListingStatus
@@ -21,26 +24,23 @@ from rawan.orders.models import Order
 from rawan.reports.models import Report
 from rawan.restaurants.service import find_own_restaurant
 from rawan.rides.models import Ride
+from rawan.runtime.paginator import Paginator
 from rawan.runtime.transaction import Transaction
 
 PARTIAL_PHONE_PATTERN = re.compile(rf"{PHONE_PREFIX_PATTERN}([0-9]*)")
+USER_PAGINATOR = Paginator(
+    Select[*tuple[Any, ...]](*get_contact_columns(User)).where(col(User.deleted_at).is_(None)),
+    [col(User.created_at), col(User.id)],
+)
 
 
 async def search_users(transaction: Transaction, query: AdminUserQuery) -> Page[ContactPublic]:
-    statement = select(User).where(col(User.deleted_at).is_(None))
+    filters = []
     if query.q:
-        statement = statement.where(_build_search_condition(query.q))
+        filters.append(_build_search_condition(query.q))
     if query.suspended_only:
-        statement = statement.where(col(User.suspended_at).is_not(None))
-    result = await transaction.session.exec(
-        limit_newest_first(statement, col(User.created_at), col(User.id), query)
-    )
-    return build_page(
-        result.all(),
-        query,
-        build_item=build_contact,
-        get_key=lambda user: (user.created_at, user.id),
-    )
+        filters.append(col(User.suspended_at).is_not(None))
+    return await USER_PAGINATOR.fetch_page(transaction, query, build_contact, *filters)
 
 
 async def get_user(transaction: Transaction, user_id: UUID) -> User:
@@ -74,6 +74,8 @@ def _build_search_condition(text: str) -> ColumnElement[bool]:
     words = build_search_key(text).split()
     if not words:
         return false()
+    if PHONE_PATTERN.fullmatch(remove_separators(text)):
+        return col(User.phone) == parse_phone(text)
     if match := PARTIAL_PHONE_PATTERN.fullmatch(remove_separators(text)):
         # The digits are the start of a number, with any prefix, or a run from within one.
         phone = col(User.phone)
