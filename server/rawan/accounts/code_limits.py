@@ -14,6 +14,7 @@ from rawan.accounts.errors import (
     SmsUnavailableError,
 )
 from rawan.accounts.models import SignInCode
+from rawan.runtime.rows import count_rows
 from rawan.runtime.transaction import Transaction
 
 RESEND_COOLDOWN_SECONDS = 60
@@ -60,5 +61,4 @@ async def _count_codes(
     transaction: Transaction, period: timedelta, *conditions: ColumnElement[bool]
 ) -> int:
     is_in_period = col(SignInCode.created_at) > transaction.now - period
-    result = await transaction.session.exec(select(func.count()).where(is_in_period, *conditions))
-    return result.one()
+    return await count_rows(transaction, is_in_period, *conditions)

@@ -12,6 +12,7 @@ from rawan.accounts.sessions import create_session_token
 from rawan.core.errors import NotFoundError
 from rawan.core.text import build_search_key
 from rawan.core.translations import Locale
+from rawan.runtime.rows import lock_row
 from rawan.runtime.transaction import Transaction
 
 
@@ -38,12 +39,10 @@ async def find_or_create_user(transaction: Transaction, phone: str, locale: Loca
 
 async def lock_user(transaction: Transaction, user_id: UUID) -> User:
     """Lock and reload a user. This serializes one user's creates, limits and role changes."""
-    user = await transaction.session.get(
-        User, user_id, with_for_update={"key_share": True}, populate_existing=True
-    )
+    user = await lock_row(transaction, User, user_id)
     # A request that waited for the lock during a deletion must not write the user's data back.
-    if user is None or user.deleted_at is not None:
-        raise NotFoundError(f"user {user_id} does not exist")
+    if user.deleted_at is not None:
+        raise NotFoundError(f"user {user_id} is deleted")
     return user
 
 

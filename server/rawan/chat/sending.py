@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlmodel import case, col, func, select, update
+from sqlmodel import case, col, select, update
 
 from rawan.accounts.models import User
 from rawan.accounts.service import lock_user
@@ -17,6 +17,7 @@ from rawan.notifications.models import NotificationTarget
 from rawan.notifications.service import notify_user
 from rawan.photos.models import PhotoPurpose
 from rawan.photos.service import replace_attached_photos
+from rawan.runtime.rows import count_rows, lock_row
 from rawan.runtime.transaction import Transaction
 
 MAX_MESSAGES_PER_MINUTE = 60
@@ -64,11 +65,12 @@ async def _load_writable_thread(
 
 async def _check_rate_limit(transaction: Transaction, user: User) -> None:
     is_recent = Message.sent_at > transaction.now - timedelta(minutes=1)
-    result = await transaction.session.exec(
-        select(func.count()).where(Message.sender_id == user.id, is_recent)
-    )
-    if result.one() >= MAX_MESSAGES_PER_MINUTE:
-        raise MessageLimitError(f"user {user.id} reached the limit", count=MAX_MESSAGES_PER_MINUTE)
+    message_count = await count_rows(transaction, Message.sender_id == user.id, is_recent)
+    if message_count >= MAX_MESSAGES_PER_MINUTE:
+        raise MessageLimitError(
+            f"user {user.id} has {message_count} messages in the last minute",
+            count=MAX_MESSAGES_PER_MINUTE,
+        )
 
 
 async def _append_message(
@@ -78,9 +80,7 @@ async def _append_message(
         transaction, sender.id, PhotoPurpose.CHAT, new_ids=[values.photo_id]
     )
     # The lock lasts until the commit, so messages become visible in sequence order.
-    thread = await transaction.session.get_one(
-        Thread, thread_id, with_for_update={"key_share": True}, populate_existing=True
-    )
+    thread = await lock_row(transaction, Thread, thread_id)
     thread.last_sequence += 1
     message = Message(
         thread_id=thread_id,

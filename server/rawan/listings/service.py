@@ -4,11 +4,11 @@ from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlmodel import func, select
+from sqlmodel import select
 
 from rawan.accounts.models import Role, User
 from rawan.accounts.service import check_no_deletion_pending, grant_role, lock_user
-from rawan.core.errors import ForbiddenError, NotFoundError
+from rawan.core.errors import ForbiddenError
 from rawan.core.text import build_search_key
 from rawan.core.translations import Locale
 from rawan.geo.region import Region
@@ -19,6 +19,7 @@ from rawan.listings.models import Listing, ListingStatus, ListingType
 from rawan.listings.schemas import ListingCreate, ListingUpdate
 from rawan.photos.models import PhotoPurpose
 from rawan.photos.service import replace_attached_photos
+from rawan.runtime.rows import count_rows, lock_row
 from rawan.runtime.transaction import Transaction
 
 MAX_LISTINGS_PER_DAY = 20
@@ -88,12 +89,7 @@ async def remove_listing(transaction: Transaction, listing: Listing) -> None:
 
 
 async def lock_listing(transaction: Transaction, listing_id: UUID) -> Listing:
-    listing = await transaction.session.get(
-        Listing, listing_id, with_for_update={"key_share": True}, populate_existing=True
-    )
-    if listing is None:
-        raise NotFoundError(f"listing {listing_id} does not exist")
-    return listing
+    return await lock_row(transaction, Listing, listing_id)
 
 
 async def _lock_own_listing(transaction: Transaction, user: User, listing_id: UUID) -> Listing:
@@ -110,11 +106,12 @@ def check_not_removed(listing: Listing) -> None:
 
 async def _check_daily_limit(transaction: Transaction, seller: User) -> None:
     is_recent = Listing.created_at > transaction.now - timedelta(days=1)
-    result = await transaction.session.exec(
-        select(func.count()).where(Listing.seller_id == seller.id, is_recent)
-    )
-    if result.one() >= MAX_LISTINGS_PER_DAY:
-        raise ListingLimitError(f"user {seller.id} reached the limit", count=MAX_LISTINGS_PER_DAY)
+    listing_count = await count_rows(transaction, Listing.seller_id == seller.id, is_recent)
+    if listing_count >= MAX_LISTINGS_PER_DAY:
+        raise ListingLimitError(
+            f"user {seller.id} has {listing_count} listings in the last day",
+            count=MAX_LISTINGS_PER_DAY,
+        )
 
 
 def _build_column_values(region: Region, values: ListingUpdate) -> dict[str, Any]:

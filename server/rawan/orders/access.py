@@ -5,6 +5,7 @@ from uuid import UUID
 from rawan.accounts.models import User
 from rawan.core.errors import NotFoundError
 from rawan.orders.models import Order
+from rawan.runtime.rows import lock_row
 from rawan.runtime.transaction import Transaction
 
 
@@ -19,9 +20,4 @@ def check_order_member(order: Order, user: User) -> None:
 
 
 async def lock_order(transaction: Transaction, order_id: UUID) -> Order:
-    order = await transaction.session.get(
-        Order, order_id, with_for_update={"key_share": True}, populate_existing=True
-    )
-    if order is None:
-        raise NotFoundError(f"order {order_id} does not exist")
-    return order
+    return await lock_row(transaction, Order, order_id)

@@ -6,7 +6,7 @@ from typing import BinaryIO
 from uuid import UUID
 
 from anyio import CapacityLimiter, to_thread
-from sqlmodel import col, func, select, update
+from sqlmodel import col, update
 
 from rawan.accounts.models import Role, User
 from rawan.accounts.service import lock_user
@@ -15,6 +15,7 @@ from rawan.photos import storage
 from rawan.photos.encoding import encode_photo
 from rawan.photos.errors import PhotoNotFoundError, UploadLimitError
 from rawan.photos.models import Photo, PhotoPurpose
+from rawan.runtime.rows import count_rows
 from rawan.runtime.transaction import Transaction
 
 MAX_UPLOADS_PER_DAY = 200
@@ -89,10 +90,12 @@ async def delete_photo(transaction: Transaction, photo: Photo) -> None:
 
 
 async def _check_upload_limit(transaction: Transaction, owner: User) -> None:
-    result = await transaction.session.exec(
-        select(func.count()).where(
-            Photo.owner_id == owner.id, Photo.created_at > transaction.now - timedelta(days=1)
-        )
+    upload_count = await count_rows(
+        transaction,
+        Photo.owner_id == owner.id,
+        Photo.created_at > transaction.now - timedelta(days=1),
     )
-    if result.one() >= MAX_UPLOADS_PER_DAY:
-        raise UploadLimitError(f"user {owner.id} reached the limit", count=MAX_UPLOADS_PER_DAY)
+    if upload_count >= MAX_UPLOADS_PER_DAY:
+        raise UploadLimitError(
+            f"user {owner.id} has {upload_count} uploads in the last day", count=MAX_UPLOADS_PER_DAY
+        )

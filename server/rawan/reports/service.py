@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlmodel import func, select
+from sqlmodel import select
 
 from rawan.accounts.models import User
 from rawan.accounts.service import lock_user
@@ -12,6 +12,7 @@ from rawan.listings.models import Listing
 from rawan.reports.errors import ReportLimitError, SelfReportError
 from rawan.reports.models import Report
 from rawan.reports.schemas import ReportCreate, ReportTarget, ReportTargetType
+from rawan.runtime.rows import count_rows
 from rawan.runtime.transaction import Transaction
 
 MAX_REPORTS_PER_DAY = 20
@@ -55,8 +56,8 @@ async def _find_reported_user_id(transaction: Transaction, target: ReportTarget)
 
 async def _check_daily_limit(transaction: Transaction, user: User) -> None:
     is_recent = Report.created_at > transaction.now - timedelta(days=1)
-    result = await transaction.session.exec(
-        select(func.count()).where(Report.reporter_id == user.id, is_recent)
-    )
-    if result.one() >= MAX_REPORTS_PER_DAY:
-        raise ReportLimitError(f"user {user.id} reached the limit", count=MAX_REPORTS_PER_DAY)
+    report_count = await count_rows(transaction, Report.reporter_id == user.id, is_recent)
+    if report_count >= MAX_REPORTS_PER_DAY:
+        raise ReportLimitError(
+            f"user {user.id} has {report_count} reports in the last day", count=MAX_REPORTS_PER_DAY
+        )

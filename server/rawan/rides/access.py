@@ -5,6 +5,7 @@ from uuid import UUID
 from rawan.accounts.models import User
 from rawan.core.errors import ForbiddenError, NotFoundError
 from rawan.rides.models import Ride
+from rawan.runtime.rows import lock_row
 from rawan.runtime.transaction import Transaction
 
 
@@ -22,12 +23,7 @@ async def get_member_ride(transaction: Transaction, user: User, ride_id: UUID) -
 
 
 async def lock_ride(transaction: Transaction, ride_id: UUID) -> Ride:
-    ride = await transaction.session.get(
-        Ride, ride_id, with_for_update={"key_share": True}, populate_existing=True
-    )
-    if ride is None:
-        raise NotFoundError(f"ride {ride_id} does not exist")
-    return ride
+    return await lock_row(transaction, Ride, ride_id)
 
 
 async def lock_customer_ride(transaction: Transaction, user: User, ride_id: UUID) -> Ride:
