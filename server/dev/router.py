@@ -19,6 +19,7 @@ from rawan.core.errors import NotFoundError
 from rawan.core.fields import Name, Phone
 from rawan.core.pagination import Page
 from rawan.core.schemas import Schema
+from rawan.geo.files.roads import ROADS_FILE_NAME
 from rawan.runtime.dependencies import LocaleDep, RuntimeDep, TransactionDep
 
 
@@ -72,7 +73,7 @@ def create_dev_router(sms_gateway: InMemorySmsGateway, push_gateway: FakePushGat
 
     @router.get("/map/roads")
     async def download_roads(runtime: RuntimeDep) -> FileResponse:
-        return FileResponse(runtime.settings.region_directory / "roads.geojson")
+        return FileResponse(runtime.settings.region_directory / ROADS_FILE_NAME)
 
     @router.get("/map/labels")
     def list_map_labels(runtime: RuntimeDep, locale: LocaleDep) -> Page[MapLabel]:

@@ -9,7 +9,7 @@ from typing import Annotated
 from pydantic import AfterValidator, BeforeValidator, Field
 from pydantic_core import PydanticCustomError
 
-from rawan.core.text import clean_text, normalize_digits, remove_separators
+from rawan.core.text import clean_line, clean_text, normalize_digits, remove_separators
 
 MAX_NAME_LENGTH = 60
 MAX_NOTE_LENGTH = 300
@@ -50,7 +50,7 @@ def _clean_text_value(value: object) -> object:
 
 
 def _clean_line_value(value: object) -> object:
-    return " ".join(clean_text(value).split()) if isinstance(value, str) else value
+    return clean_line(value) if isinstance(value, str) else value
 
 
 def _parse_price_value(value: object) -> object:

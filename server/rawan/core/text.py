@@ -24,6 +24,11 @@ def clean_text(text: str) -> str:
     return INVISIBLE_CHARACTERS.sub("", text).strip()
 
 
+def clean_line(text: str) -> str:
+    """Clean `text` and replace each run of whitespace with one space."""
+    return " ".join(clean_text(text).split())
+
+
 def normalize_digits(text: str) -> str:
     """Clean `text` and convert its Arabic-Indic and Urdu digits to ASCII."""
     return clean_text(text).translate(ASCII_DIGITS)

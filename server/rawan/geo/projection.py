@@ -12,7 +12,6 @@ FloatArray = NDArray[np.float64]
 IndexArray = NDArray[np.intp]
 
 KM_PER_DEGREE = math.radians(EARTH_RADIUS_KM)
-METERS_PER_KM = 1000
 
 
 class Projection:

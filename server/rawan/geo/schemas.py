@@ -24,6 +24,18 @@ class Coordinates(Schema):
     lng: Longitude
 
 
+class OriginQuery(Schema):
+    """The viewer's position. Without it, distances are null."""
+
+    lat: Latitude | None = None
+    lng: Longitude | None = None
+
+    def get_origin(self) -> Coordinates | None:
+        if self.lat is None or self.lng is None:
+            return None
+        return Coordinates(lat=self.lat, lng=self.lng)
+
+
 class Place(Coordinates):
     label: Annotated[str, Field(min_length=1, max_length=MAX_LABEL_LENGTH), CleanLine]
     note: Note = Field(default="", description="A landmark that helps to find the address")

@@ -6,6 +6,7 @@ from fastapi import APIRouter, Query
 
 from rawan.accounts.dependencies import CurrentUser
 from rawan.core.pagination import Page
+from rawan.geo.schemas import OriginQuery
 from rawan.listings import feed, queries, service
 from rawan.listings.schemas import (
     FeedQuery,
@@ -13,7 +14,6 @@ from rawan.listings.schemas import (
     ListingPublic,
     ListingSummaryPublic,
     ListingUpdate,
-    OriginQuery,
     RemovedListingPublic,
 )
 from rawan.runtime.dependencies import LocaleDep, PageQueryDep, TransactionDep

@@ -8,7 +8,7 @@ from pydantic_core import PydanticCustomError
 from rawan.core.fields import MAX_NAME_LENGTH, CleanLine, LongText, Price, SearchQuery
 from rawan.core.pagination import PageQuery
 from rawan.core.schemas import Schema
-from rawan.geo.schemas import MAX_LABEL_LENGTH, Coordinates, Latitude, Longitude
+from rawan.geo.schemas import MAX_LABEL_LENGTH, Coordinates, OriginQuery
 from rawan.listings.models import CATEGORIES_BY_TYPE, ListingCategory, ListingStatus, ListingType
 from rawan.photos.urls import build_public_photo
 
@@ -52,18 +52,6 @@ class ListingUpdate(Schema):
 
 class ListingCreate(ListingUpdate):
     client_id: UUID
-
-
-class OriginQuery(Schema):
-    """The viewer's position. Without it, distances are null."""
-
-    lat: Latitude | None = None
-    lng: Longitude | None = None
-
-    def get_origin(self) -> Coordinates | None:
-        if self.lat is None or self.lng is None:
-            return None
-        return Coordinates(lat=self.lat, lng=self.lng)
 
 
 class FeedQuery(PageQuery, OriginQuery):

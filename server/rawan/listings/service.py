@@ -10,7 +10,6 @@ from rawan.accounts.models import Role, User
 from rawan.accounts.service import check_no_deletion_pending, grant_role, lock_user
 from rawan.core.errors import ForbiddenError
 from rawan.core.text import build_search_key
-from rawan.core.translations import Locale
 from rawan.geo.region import Region
 from rawan.geo.schemas import Coordinates
 from rawan.listings.errors import ListingLimitError, ListingRemovedError, ServiceNotSellableError
@@ -132,9 +131,7 @@ def _build_column_values(region: Region, values: ListingUpdate) -> dict[str, Any
         "lng": grid_point.lng,
         "mercator_x": mercator_x,
         "mercator_y": mercator_y,
-        "locality_names": {
-            locale: region.gazetteer.find_locality_name(grid_point, locale) for locale in Locale
-        },
+        "locality_names": region.gazetteer.find_locality_names(grid_point),
     }
 
 

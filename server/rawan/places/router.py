@@ -18,7 +18,8 @@ async def search_places(
     query: Annotated[PlaceSearchQuery, Query()], runtime: RuntimeDep, locale: LocaleDep
 ) -> Page[PlaceMatch]:
     gazetteer = runtime.region.gazetteer
-    return Page(items=gazetteer.search_places(query.q, locale, query.origin, SEARCH_RESULT_LIMIT))
+    matches = gazetteer.search_places(query.q, locale, query.get_origin(), SEARCH_RESULT_LIMIT)
+    return Page(items=matches)
 
 
 @router.get("/reverse")

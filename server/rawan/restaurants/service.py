@@ -8,7 +8,6 @@ from sqlmodel import select
 from rawan.accounts.models import User
 from rawan.accounts.service import check_no_deletion_pending, lock_user
 from rawan.core.errors import NotFoundError
-from rawan.core.translations import Locale
 from rawan.photos.models import PhotoPurpose
 from rawan.photos.schemas import PhotoSize
 from rawan.photos.service import replace_attached_photos
@@ -136,8 +135,5 @@ def _build_profile_columns(transaction: Transaction, values: RestaurantUpdate) -
         "search_key": build_name_key(values.name),
         "lat": values.location.lat,
         "lng": values.location.lng,
-        "locality_names": {
-            locale: region.gazetteer.find_locality_name(values.location, locale)
-            for locale in Locale
-        },
+        "locality_names": region.gazetteer.find_locality_names(values.location),
     }

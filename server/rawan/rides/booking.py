@@ -2,7 +2,7 @@
 
 from contextlib import suppress
 
-from sqlmodel import col, select
+from sqlmodel import select
 
 from rawan.accounts.models import User
 from rawan.accounts.service import check_no_deletion_pending, lock_user
@@ -12,12 +12,12 @@ from rawan.dispatch.schemas import Leg
 from rawan.fares.calculation import calculate_fare
 from rawan.fares.schemas import FareRulePublic
 from rawan.fares.service import get_fare_rule, list_fare_rules
-from rawan.geo.distance import Position, calculate_distance_km
+from rawan.geo.distance import Position, calculate_distance_m
 from rawan.geo.errors import RouteNotFoundError
 from rawan.geo.region import Region
 from rawan.geo.schemas import VehicleType
 from rawan.rides.errors import ActiveRideExistsError, FareChangedError, TripTooShortError
-from rawan.rides.models import Ride
+from rawan.rides.models import IS_RIDE_ACTIVE, Ride
 from rawan.rides.schemas import RideCreate, RideEstimateCreate, RideEstimatePublic, RideOptionPublic
 from rawan.rides.search import SEARCH_TIMEOUT, continue_search
 from rawan.rides.views import emit_ride_update
@@ -46,7 +46,7 @@ async def create_ride(transaction: Transaction, user: User, booking: RideCreate)
     if existing_ride := await session.scalar(own_rides.where(Ride.client_id == booking.client_id)):
         return existing_ride
     check_no_deletion_pending(user)
-    if active_ride := await session.scalar(own_rides.where(col(Ride.ended_at).is_(None))):
+    if active_ride := await session.scalar(own_rides.where(IS_RIDE_ACTIVE)):
         raise ActiveRideExistsError(f"user {user.id} has active ride {active_ride.id}")
 
     if booking.driver_may_call is not None:
@@ -107,7 +107,7 @@ async def _build_option(
 def _find_trip(
     region: Region, pickup: Position, dropoff: Position, vehicle_type: VehicleType
 ) -> Leg:
-    distance_m = calculate_distance_km(pickup, dropoff) * 1000
+    distance_m = calculate_distance_m(pickup, dropoff)
     if distance_m <= MIN_TRIP_DISTANCE_M:
         raise TripTooShortError(
             f"pickup and dropoff are {distance_m:.0f} m apart", metres=MIN_TRIP_DISTANCE_M

@@ -1,7 +1,7 @@
 from sqlmodel import col, delete, or_, select
 
 from rawan.dispatch.deadlines import build_needs_offer_condition, build_stale_driver_condition
-from rawan.rides.models import Ride, RideSample
+from rawan.rides.models import IS_RIDE_ACTIVE, Ride, RideSample
 from rawan.rides.search import continue_search, replace_stale_driver
 from rawan.runtime.context import Runtime
 from rawan.runtime.periodic import (
@@ -26,14 +26,14 @@ async def process_ride_deadlines(runtime: Runtime) -> None:
 
     rides_with_stale_driver = select(Ride).where(
         col(Ride.started_at).is_(None),
-        col(Ride.ended_at).is_(None),
+        IS_RIDE_ACTIVE,
         await build_stale_driver_condition(runtime, ride_id),
     )
     await process_due_rows(runtime, rides_with_stale_driver, ride_id, replace_stale_driver)
 
 
 async def delete_ended_ride_traces(runtime: Runtime) -> None:
-    active_ride_ids = select(Ride.id).where(col(Ride.ended_at).is_(None))
+    active_ride_ids = select(Ride.id).where(IS_RIDE_ACTIVE)
     async with open_transaction(runtime) as transaction:
         await transaction.session.exec(
             delete(RideSample).where(col(RideSample.ride_id).not_in(active_ride_ids))

@@ -5,7 +5,7 @@ from dataclasses import dataclass, replace
 from datetime import datetime
 from itertools import pairwise
 
-from rawan.geo.distance import Position, calculate_distance_km
+from rawan.geo.distance import METERS_PER_KM, Position, calculate_distance_km, calculate_distance_m
 
 PICKUP_RADIUS_M = 200
 MAX_ACCURACY_M = 50
@@ -25,7 +25,7 @@ class TracePoint:
 
 
 def is_at_pickup(position: Position, pickup: Position) -> bool:
-    return _calculate_distance_m(position, pickup) <= PICKUP_RADIUS_M
+    return calculate_distance_m(position, pickup) <= PICKUP_RADIUS_M
 
 
 def measure_trace_km(start: TracePoint, samples: Sequence[TracePoint], dropoff: Position) -> float:
@@ -35,17 +35,19 @@ def measure_trace_km(start: TracePoint, samples: Sequence[TracePoint], dropoff: 
 
     distance_m, previous = 0.0, start
     for point in _smooth_samples(start, trip_samples):
-        step_m = _calculate_distance_m(previous, point)
+        step_m = calculate_distance_m(previous, point)
         if step_m >= max(MIN_STEP_M, point.accuracy_m * MIN_STEP_ACCURACY_RATIO):
             distance_m += step_m
             previous = point
-    return distance_m / 1000
+    return distance_m / METERS_PER_KM
 
 
 def _discard_approach(start: TracePoint, samples: list[TracePoint]) -> list[TracePoint]:
     """Discard the way to the pickup, which is recorded if the driver starts the ride early."""
-    for index, (sample, following) in enumerate(pairwise(samples)):
-        is_leaving = calculate_distance_km(following, start) > calculate_distance_km(sample, start)
+    for index, (sample, next_sample) in enumerate(pairwise(samples)):
+        is_leaving = calculate_distance_km(next_sample, start) > calculate_distance_km(
+            sample, start
+        )
         if is_leaving and is_at_pickup(sample, start):
             return samples[index:]
     return samples
@@ -56,15 +58,17 @@ def _discard_outliers(
 ) -> list[TracePoint]:
     points = [start]
     successors: list[Position] = [*samples[1:], dropoff]
-    for sample, following in zip(samples, successors, strict=False):
+    for sample, next_sample in zip(samples, successors, strict=False):
         previous = points[-1]
         seconds = _calculate_interval_seconds(previous, sample)
         max_step_m = MAX_SPEED_M_PER_SECOND * seconds
-        if seconds <= 0 or _calculate_distance_m(previous, sample) > max_step_m:
+        if seconds <= 0 or calculate_distance_m(previous, sample) > max_step_m:
             continue
-        # A gap makes a distant position reachable, so the following sample must confirm it.
-        remaining_km = calculate_distance_km(sample, following)
-        if seconds < MIN_GAP_SECONDS or remaining_km <= calculate_distance_km(previous, following):
+        # A gap makes a distant position reachable, so the next sample must confirm it.
+        remaining_km = calculate_distance_km(sample, next_sample)
+        if seconds < MIN_GAP_SECONDS or remaining_km <= calculate_distance_km(
+            previous, next_sample
+        ):
             points.append(sample)
     return points[1:]
 
@@ -83,10 +87,6 @@ def _smooth_samples(start: TracePoint, samples: list[TracePoint]) -> list[TraceP
         lng = previous.lng + (sample.lng - previous.lng) * weight
         points.append(replace(sample, lat=lat, lng=lng))
     return points[1:]
-
-
-def _calculate_distance_m(start: Position, end: Position) -> float:
-    return calculate_distance_km(start, end) * 1000
 
 
 def _calculate_interval_seconds(start: TracePoint, end: TracePoint) -> float:

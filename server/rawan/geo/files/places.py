@@ -8,7 +8,7 @@ from pathlib import Path
 
 from pydantic import TypeAdapter
 
-from rawan.core.text import clean_text
+from rawan.core.text import clean_line
 from rawan.core.translations import Locale
 from rawan.geo.errors import RegionFileError
 from rawan.geo.files.validation import validate_record
@@ -82,7 +82,7 @@ def _read_rows(path: Path) -> Generator[tuple[list[str], str], None, None]:
         with path.open(encoding="utf-8-sig", newline="") as file:
             reader = csv.reader(file, skipinitialspace=True, strict=True)
             for row_number, row in enumerate(reader, start=1):
-                cells = [" ".join(clean_text(cell).split()) for cell in row]
+                cells = [clean_line(cell) for cell in row]
                 if any(cells):
                     yield cells, f"{path}, row {row_number}"
     except UnicodeDecodeError:

@@ -70,6 +70,10 @@ class Gazetteer:
         _, index = self._locality_tree.query(self._projection.project_position(position))
         return self.places[int(self._locality_indexes[index])].get_name(locale)
 
+    def find_locality_names(self, position: Position) -> dict[str, str]:
+        """Return the name of the nearest locality by locale."""
+        return {locale: self.find_locality_name(position, locale) for locale in Locale}
+
     def _build_match(self, index: int, locale: Locale, origin: Position | None) -> PlaceMatch:
         place = self.places[index]
         seat = self._district_seats.get(place.district)

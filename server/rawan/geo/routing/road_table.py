@@ -5,8 +5,9 @@ from collections.abc import Sequence
 import numpy as np
 import shapely
 
+from rawan.geo.distance import METERS_PER_KM
 from rawan.geo.files.roads import Road
-from rawan.geo.projection import KM_PER_DEGREE, METERS_PER_KM, IndexArray, Projection
+from rawan.geo.projection import KM_PER_DEGREE, IndexArray, Projection
 
 
 class RoadTable:
