@@ -32,13 +32,19 @@ async def check_code_limits(transaction: Transaction, phone: str, ip_address: st
 
     has_phone = col(SignInCode.phone) == phone
     if await _count_codes(transaction, DAY, has_phone) >= MAX_CODES_PER_PHONE_PER_DAY:
-        raise DailyCodeLimitError("phone reached its limit", count=MAX_CODES_PER_PHONE_PER_DAY)
+        raise DailyCodeLimitError(
+            "phone reached MAX_CODES_PER_PHONE_PER_DAY", count=MAX_CODES_PER_PHONE_PER_DAY
+        )
     if await _count_codes(transaction, HOUR, has_phone) >= MAX_CODES_PER_PHONE_PER_HOUR:
-        raise HourlyCodeLimitError("phone reached its limit", count=MAX_CODES_PER_PHONE_PER_HOUR)
+        raise HourlyCodeLimitError(
+            "phone reached MAX_CODES_PER_PHONE_PER_HOUR", count=MAX_CODES_PER_PHONE_PER_HOUR
+        )
 
     has_ip_address = col(SignInCode.ip_address) == ip_address
     if await _count_codes(transaction, HOUR, has_ip_address) >= MAX_CODES_PER_IP_ADDRESS_PER_HOUR:
-        raise IpAddressCodeLimitError(f"ip_address {ip_address} reached its limit")
+        raise IpAddressCodeLimitError(
+            f"ip_address {ip_address} reached MAX_CODES_PER_IP_ADDRESS_PER_HOUR"
+        )
 
     budget = transaction.runtime.settings.daily_sms_budget
     if await _count_codes(transaction, DAY) >= budget:
@@ -54,7 +60,9 @@ async def _check_cooldown(transaction: Transaction, phone: str) -> None:
     elapsed_seconds = max(0.0, (transaction.now - last_sent_at).total_seconds())
     remaining_seconds = math.ceil(RESEND_COOLDOWN_SECONDS - elapsed_seconds)
     if remaining_seconds > 0:
-        raise CodeCooldownError(f"{remaining_seconds} s remain", seconds=remaining_seconds)
+        raise CodeCooldownError(
+            f"resend cooldown ends in {remaining_seconds} s", seconds=remaining_seconds
+        )
 
 
 async def _count_codes(

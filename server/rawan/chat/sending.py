@@ -1,4 +1,4 @@
-"""Storing a message once and announcing it."""
+"""Idempotent storage of a message, with its socket events and notification."""
 
 from datetime import timedelta
 from uuid import UUID

@@ -39,6 +39,11 @@ class BodyLimitMiddleware:
     def _check_size(self, path: str, byte_count: int) -> None:
         if path == self.upload_path:
             if byte_count > MAX_UPLOAD_BYTES:
-                raise UploadTooLargeError(f"{byte_count} bytes", megabytes=MAX_UPLOAD_MEGABYTES)
+                raise UploadTooLargeError(
+                    f"body of {byte_count} bytes exceeds MAX_UPLOAD_BYTES",
+                    megabytes=MAX_UPLOAD_MEGABYTES,
+                )
         elif byte_count > MAX_JSON_BYTES:
-            raise BodyTooLargeError(f"{byte_count} bytes", kilobytes=MAX_JSON_KILOBYTES)
+            raise BodyTooLargeError(
+                f"body of {byte_count} bytes exceeds MAX_JSON_BYTES", kilobytes=MAX_JSON_KILOBYTES
+            )

@@ -1,4 +1,4 @@
-"""Who may read or change an order. To anyone else it does not exist."""
+"""Authorization for an order. A user who is not a party gets `NotFoundError`."""
 
 from uuid import UUID
 

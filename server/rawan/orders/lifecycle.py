@@ -38,7 +38,7 @@ async def abort_order(
     actor_id: UUID | None = None,
     reason: str | None = None,
 ) -> None:
-    """Reject or cancel a locked order, free its courier and tell its parties."""
+    """Reject or cancel a locked order, free its courier and notify its parties."""
     status = OrderStatus.REJECTED if cause in REJECTION_CAUSES else OrderStatus.CANCELLED
     change_status(transaction, order, status)
     order.end_cause = cause

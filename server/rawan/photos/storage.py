@@ -64,5 +64,5 @@ async def _write_file(path: Path, content: bytes) -> None:
     async with aiofiles.open(path, "wb") as file:
         await file.write(content)
         await file.flush()
-        # The row is durable once committed, so the file must survive a power cut too.
+        # The row is durable once committed, so the file must be durable before that.
         await to_thread.run_sync(os.fsync, file.fileno())

@@ -1,4 +1,4 @@
-"""Who may read or change a ride. To anyone else it does not exist."""
+"""Authorization for a ride. A user who is not a member gets `NotFoundError`."""
 
 from uuid import UUID
 
@@ -19,7 +19,7 @@ def list_member_ids(ride: Ride) -> list[UUID]:
 
 
 async def get_member_ride(transaction: Transaction, user: User, ride_id: UUID) -> Ride:
-    return _require_member(await transaction.session.get(Ride, ride_id), user)
+    return _require_member(await transaction.session.get(Ride, ride_id), ride_id, user)
 
 
 async def lock_ride(transaction: Transaction, ride_id: UUID) -> Ride:
@@ -27,20 +27,20 @@ async def lock_ride(transaction: Transaction, ride_id: UUID) -> Ride:
 
 
 async def lock_customer_ride(transaction: Transaction, user: User, ride_id: UUID) -> Ride:
-    ride = _require_member(await lock_ride(transaction, ride_id), user)
+    ride = _require_member(await lock_ride(transaction, ride_id), ride_id, user)
     if ride.customer_id != user.id:
         raise ForbiddenError(f"user {user.id} is not the customer of ride {ride_id}")
     return ride
 
 
 async def lock_driver_ride(transaction: Transaction, user: User, ride_id: UUID) -> Ride:
-    ride = _require_member(await lock_ride(transaction, ride_id), user)
+    ride = _require_member(await lock_ride(transaction, ride_id), ride_id, user)
     if ride.driver_id != user.id:
         raise ForbiddenError(f"user {user.id} is not the driver of ride {ride_id}")
     return ride
 
 
-def _require_member(ride: Ride | None, user: User) -> Ride:
+def _require_member(ride: Ride | None, ride_id: UUID, user: User) -> Ride:
     if ride is None or user.id not in list_member_ids(ride):
-        raise NotFoundError(f"user {user.id} is not a member of the ride")
+        raise NotFoundError(f"user {user.id} is not a member of ride {ride_id}")
     return ride

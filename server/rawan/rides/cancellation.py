@@ -19,7 +19,7 @@ from rawan.rides.models import (
     RideStatus,
 )
 from rawan.rides.search import restart_search
-from rawan.rides.status import announce_to_customer, change_status, notify_driver
+from rawan.rides.status import change_status, notify_driver, publish_status_change
 from rawan.rides.trace import is_at_pickup
 from rawan.rides.views import emit_ride_update
 from rawan.runtime.transaction import Transaction
@@ -56,7 +56,7 @@ async def cancel_ride_as_driver(
     else:
         await restart_search(transaction, ride)
         template = "ride_driver_withdrew"
-    await announce_to_customer(transaction, ride, template, {"reason": reason})
+    await publish_status_change(transaction, ride, template, {"reason": reason})
 
 
 async def report_no_show(transaction: Transaction, user: User, ride_id: UUID) -> Ride:
@@ -70,14 +70,14 @@ async def report_no_show(transaction: Transaction, user: User, ride_id: UUID) ->
             minutes=NO_SHOW_DELAY // timedelta(minutes=1),
         )
     await _cancel_ride(transaction, ride, RideActor.DRIVER, cause=RideCancelCause.NO_SHOW)
-    await announce_to_customer(transaction, ride, "ride_no_show")
+    await publish_status_change(transaction, ride, "ride_no_show")
     return ride
 
 
 async def cancel_ride_as_admin(transaction: Transaction, ride_id: UUID, reason: str) -> Ride:
     ride = await lock_ride(transaction, ride_id)
     await _cancel_ride(transaction, ride, RideActor.ADMIN, reason=reason)
-    await announce_to_customer(transaction, ride, "ride_cancelled_by_admin")
+    await publish_status_change(transaction, ride, "ride_cancelled_by_admin")
     await notify_driver(transaction, ride.driver_id, "ride_cancelled_by_admin")
     return ride
 

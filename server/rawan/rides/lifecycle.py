@@ -18,7 +18,7 @@ from rawan.geo.distance import Position
 from rawan.rides.access import lock_customer_ride, lock_driver_ride
 from rawan.rides.errors import RideAlreadyRatedError
 from rawan.rides.models import NO_SHOW_DELAY, Ride, RideSample, RideStatus
-from rawan.rides.status import announce_to_customer, change_status
+from rawan.rides.status import change_status, publish_status_change
 from rawan.rides.trace import TracePoint, is_at_pickup, measure_trace_km
 from rawan.rides.views import emit_ride_update
 from rawan.runtime.transaction import Transaction
@@ -46,7 +46,7 @@ async def record_arrival(transaction: Transaction, ride: Ride, driver_position: 
         ride.no_show_at = no_show_at
         ride.overdue_at = calculate_overdue_time(transaction.now, ride.duration_min)
         driver = await transaction.session.get_one(DriverProfile, ride.driver_id)
-        await announce_to_customer(transaction, ride, "ride_arriving", {"plate": driver.plate})
+        await publish_status_change(transaction, ride, "ride_arriving", {"plate": driver.plate})
     elif is_waiting and ride.no_show_at is None:
         ride.no_show_at = no_show_at
         increment_version(transaction, ride)
@@ -59,7 +59,7 @@ async def start_ride(transaction: Transaction, user: User, ride_id: UUID) -> Rid
     ride.started_at = transaction.now
     ride.overdue_at = calculate_overdue_time(transaction.now, ride.duration_min)
     await record_pickup(transaction, ride.id)
-    await announce_to_customer(transaction, ride, "ride_started", {"minutes": ride.duration_min})
+    await publish_status_change(transaction, ride, "ride_started", {"minutes": ride.duration_min})
     return ride
 
 
@@ -74,7 +74,7 @@ async def complete_ride(transaction: Transaction, user: User, ride_id: UUID) -> 
     await complete_assignment(transaction, ride.id, amount=ride.final_fare, distance_km=distance_km)
     template = "ride_completed" if ride.final_fare == estimate.total else "ride_fare_recalculated"
     parameters = {"fare": ride.final_fare, "distance_km": distance_km}
-    await announce_to_customer(transaction, ride, template, parameters)
+    await publish_status_change(transaction, ride, template, parameters)
     return ride
 
 

@@ -17,7 +17,7 @@ from rawan.dispatch.offers import (
 from rawan.dispatch.schemas import JobSummary, JobType, Leg
 from rawan.rides.access import lock_ride
 from rawan.rides.models import FormerRideDriver, Ride, RideStatus
-from rawan.rides.status import announce_to_customer, change_status, notify_driver
+from rawan.rides.status import change_status, notify_driver, publish_status_change
 from rawan.runtime.transaction import Transaction
 
 SEARCH_TIMEOUT = timedelta(seconds=180)
@@ -32,7 +32,7 @@ async def continue_search(transaction: Transaction, ride: Ride) -> None:
     change_status(transaction, ride, RideStatus.NO_DRIVER)
     await expire_due_offer(transaction, ride.id)
     await withdraw_job(transaction, ride.id)
-    await announce_to_customer(transaction, ride, "ride_no_driver")
+    await publish_status_change(transaction, ride, "ride_no_driver")
 
 
 async def accept_ride(transaction: Transaction, user: User, ride_id: UUID) -> Ride:
@@ -48,7 +48,7 @@ async def accept_ride(transaction: Transaction, user: User, ride_id: UUID) -> Ri
     ride.driver_id = user.id
     ride.overdue_at = calculate_overdue_time(transaction.now, offer.eta_min + ride.duration_min)
     parameters: dict[str, str | int] = {"name": user.name, "minutes": offer.eta_min}
-    await announce_to_customer(transaction, ride, "ride_accepted", parameters)
+    await publish_status_change(transaction, ride, "ride_accepted", parameters)
     return ride
 
 
@@ -75,7 +75,7 @@ async def restart_search(transaction: Transaction, ride: Ride) -> None:
 async def replace_stale_driver(transaction: Transaction, ride: Ride) -> None:
     await notify_driver(transaction, ride.driver_id, "ride_reassigned")
     await restart_search(transaction, ride)
-    await announce_to_customer(transaction, ride, "ride_driver_unreachable")
+    await publish_status_change(transaction, ride, "ride_driver_unreachable")
 
 
 def _has_search_expired(transaction: Transaction, ride: Ride) -> bool:

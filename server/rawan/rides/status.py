@@ -1,4 +1,4 @@
-"""Status changes of a locked ride, and their announcement."""
+"""Status changes of a locked ride, and the events and notifications that follow."""
 
 from collections.abc import Mapping
 from uuid import UUID
@@ -21,7 +21,7 @@ def change_status(transaction: Transaction, ride: Ride, status: RideStatus) -> N
         ride.ended_at = transaction.now
 
 
-async def announce_to_customer(
+async def publish_status_change(
     transaction: Transaction,
     ride: Ride,
     template: str,

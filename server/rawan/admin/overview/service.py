@@ -1,4 +1,4 @@
-"""Today's figures and the work that waits for an admin."""
+"""Today's totals and the sizes of the admin queues."""
 
 from typing import Any
 
@@ -89,8 +89,8 @@ async def _summarize_day(
 
 
 async def _summarize_queue(
-    transaction: Transaction, time_column: Mapped[Any], is_waiting: ColumnElement[bool]
+    transaction: Transaction, time_column: Mapped[Any], is_pending: ColumnElement[bool]
 ) -> WorkQueuePublic:
-    statement = select(func.count(), func.min(time_column)).where(is_waiting)
+    statement = select(func.count(), func.min(time_column)).where(is_pending)
     count, oldest_at = (await transaction.session.exec(statement)).one()
     return WorkQueuePublic(count=count, oldest_at=oldest_at)

@@ -15,7 +15,7 @@ MAX_TYPOS_PER_LETTER = 0.34
 MAX_TYPO_COUNT = 3
 TYPO_PENALTY = 0.1
 # A letter that is missing or misplaced is a likelier typo than one that the name does not have.
-FOREIGN_LETTER_PENALTY = 0.09
+UNMATCHED_LETTER_PENALTY = 0.09
 
 NAME_PREFIX_SCORE = 0.87
 WORD_PREFIX_SCORE = 0.85
@@ -71,8 +71,8 @@ class NameScorer:
         typo_count = OSA.distance(self._letters, letters)
         if typo_count > min(MAX_TYPO_COUNT, MAX_TYPOS_PER_LETTER * len(letters)):
             return 0
-        foreign_letter_count = (self._letter_counts - Counter(letters)).total()
-        return 1 - TYPO_PENALTY * typo_count - FOREIGN_LETTER_PENALTY * foreign_letter_count
+        unmatched_letter_count = (self._letter_counts - Counter(letters)).total()
+        return 1 - TYPO_PENALTY * typo_count - UNMATCHED_LETTER_PENALTY * unmatched_letter_count
 
     def _score_words(self, words: list[str]) -> float:
         score = 1.0

@@ -30,8 +30,8 @@ class GraphPath:
     arcs: IndexArray
 
 
-def select_cheapest(keys: IndexArray, costs: FloatArray) -> IndexArray:
-    """Return the index of the cheapest entry for each distinct key, in key order."""
+def select_min_cost_indexes(keys: IndexArray, costs: FloatArray) -> IndexArray:
+    """Return the index of the minimum-cost entry for each distinct key, in key order."""
     order = np.argsort(costs)
     return order[np.unique(keys[order], return_index=True)[1]]
 
@@ -44,7 +44,7 @@ class JunctionGraph:
         tails, heads = arcs.T
         keys = tails * junction_count + heads
         # A sparse matrix would sum the costs of parallel arcs.
-        self._arcs = select_cheapest(keys, costs)
+        self._arcs = select_min_cost_indexes(keys, costs)
         self._keys = keys[self._arcs]
 
         # `dijkstra` takes no start costs, so the matrix has one more row: a virtual junction with
@@ -58,7 +58,7 @@ class JunctionGraph:
     def find_path(
         self, sources: Terminals, targets: Terminals, estimated_cost: float
     ) -> GraphPath | None:
-        """Return the cheapest path from any source to any target, or None if there is none.
+        """Return the minimum-cost path from any source to any target, or None if there is none.
 
         `estimated_cost` bounds the first search. It affects the running time, not the result.
         """
@@ -90,12 +90,12 @@ class JunctionGraph:
         self, sources: Terminals, limit: float
     ) -> tuple[FloatArray, NDArray[np.int32]]:
         """Return the cost and the predecessor of each junction that costs at most `limit`."""
-        cheapest = select_cheapest(sources.junctions, sources.costs)
-        start, end = len(self._arcs), len(self._arcs) + len(cheapest)
+        indexes = select_min_cost_indexes(sources.junctions, sources.costs)
+        start, end = len(self._arcs), len(self._arcs) + len(indexes)
         size = self._junction_count + 1
         with self._lock:
-            self._costs[start:end] = sources.costs[cheapest]
-            self._heads[start:end] = sources.junctions[cheapest]
+            self._costs[start:end] = sources.costs[indexes]
+            self._heads[start:end] = sources.junctions[indexes]
             self._row_offsets[-1] = end
             matrix = csr_array(
                 (self._costs[:end], self._heads[:end], self._row_offsets), shape=(size, size)

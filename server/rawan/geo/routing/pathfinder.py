@@ -77,14 +77,17 @@ class Pathfinder:
         path = self._graph.find_path(sources, targets, estimate_min)
         if path is None:
             return None
-        first = sources.snap_indexes[path.source_index]
-        last = targets.snap_indexes[path.target_index]
-        first_fractions = [start.fractions[first], sources.road_ends[path.source_index]]
-        last_fractions = [targets.road_ends[path.target_index], end.fractions[last]]
+        start_index = sources.snap_indexes[path.source_index]
+        end_index = targets.snap_indexes[path.target_index]
+        first_fractions = [start.fractions[start_index], sources.road_ends[path.source_index]]
+        last_fractions = [targets.road_ends[path.target_index], end.fractions[end_index]]
         return RoadPath(
-            roads=np.hstack([start.roads[first], self._arc_roads[path.arcs], end.roads[last]]),
+            roads=np.hstack(
+                [start.roads[start_index], self._arc_roads[path.arcs], end.roads[end_index]]
+            ),
             fractions=np.vstack([first_fractions, self._arc_directions[path.arcs], last_fractions]),
-            access_distance_km=start.access_distances_km[first] + end.access_distances_km[last],
+            access_distance_km=start.access_distances_km[start_index]
+            + end.access_distances_km[end_index],
             duration_min=path.cost,
         )
 
@@ -102,11 +105,12 @@ class Pathfinder:
             + np.abs(spans) * self.durations_min[roads]
             + end.access_durations_min[end_indexes]
         )
-        fastest = np.where(is_legal, durations_min, np.inf).argmin()
-        first, last = start_indexes[fastest], end_indexes[fastest]
+        fastest_index = np.where(is_legal, durations_min, np.inf).argmin()
+        start_index, end_index = start_indexes[fastest_index], end_indexes[fastest_index]
         return RoadPath(
-            roads=roads[[fastest]],
-            fractions=np.array([[start.fractions[first], end.fractions[last]]]),
-            access_distance_km=start.access_distances_km[first] + end.access_distances_km[last],
-            duration_min=float(durations_min[fastest]),
+            roads=roads[[fastest_index]],
+            fractions=np.array([[start.fractions[start_index], end.fractions[end_index]]]),
+            access_distance_km=start.access_distances_km[start_index]
+            + end.access_distances_km[end_index],
+            duration_min=float(durations_min[fastest_index]),
         )
