@@ -2,7 +2,7 @@
 
 import asyncio
 
-from kombu.exceptions import OperationalError
+from celery.exceptions import OperationalError
 from redis import RedisError
 
 from rawan.accounts.errors import SmsUnavailableError
