@@ -59,7 +59,3 @@ def set_user_name(user: User, name: str) -> None:
 def grant_role(user: User, role: Role) -> None:
     if role not in user.roles:
         user.roles = [*user.roles, role]
-
-
-def revoke_role(user: User, role: Role) -> None:
-    user.roles = [held_role for held_role in user.roles if held_role != role]

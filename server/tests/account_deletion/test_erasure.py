@@ -5,10 +5,10 @@ from rawan.drivers.models import DriverProfile
 from rawan.orders.models import Order
 from rawan.photos.models import Photo
 from rawan.rides.models import Ride
-from rawan.runtime.transaction import open_transaction
-from tests.fixtures.chat import list_message_texts
 from tests.support import personal_data
 from tests.support.admin import delete_account
+from tests.support.chat import list_message_texts
+from tests.support.database import select_rows
 from tests.support.drivers import put_availability
 from tests.support.personal_data import DRIVER_POSITION, HOME, MARKER, RESTAURANT_PHONE, SHOP
 from tests.support.responses import get_error_code, get_items, get_json
@@ -41,24 +41,12 @@ async def find_tables_with_user_data(runtime, user):
     return {name for name, text in texts_by_table.items() if any(value in text for value in values)}
 
 
-async def select_rows(runtime, statement):
-    async with open_transaction(runtime) as transaction:
-        return (await transaction.session.exec(statement)).all()
-
-
 async def test_scan_finds_the_data_before_deletion(runtime, user):
     assert await find_tables_with_user_data(runtime, user) == {
         *("users", "sign_in_codes", "push_tokens", "saved_places", "notifications"),
         *("driver_profiles", "driver_locations", "offers", "earnings", "rides", "ride_samples"),
-        *(
-            "restaurants",
-            "menu_items",
-            "orders",
-            "listings",
-            "messages",
-            "reports",
-            "audit_entries",
-        ),
+        *("restaurants", "menu_items", "orders"),
+        *("listings", "messages", "reports", "audit_entries"),
     }
 
 

@@ -6,7 +6,7 @@ from sqlmodel import select
 
 from rawan.accounts import code_limits
 from rawan.accounts.models import SignInCode
-from rawan.runtime.transaction import open_transaction
+from tests.support.database import select_rows
 from tests.support.responses import get_error_code, get_json
 
 PHONE = "+923001234567"
@@ -36,8 +36,7 @@ def wrong_code(code):
 
 
 async def list_stored_codes(runtime):
-    async with open_transaction(runtime) as transaction:
-        return (await transaction.session.exec(select(SignInCode))).all()
+    return await select_rows(runtime, select(SignInCode))
 
 
 async def test_unknown_phone_signs_in_as_new(verify_code, code):

@@ -4,7 +4,7 @@ from socketio.exceptions import ConnectionError as SocketConnectionError
 from sqlmodel import select
 
 from rawan.accounts.models import AuthSession
-from rawan.runtime.transaction import open_transaction
+from tests.support.database import select_rows
 from tests.support.responses import get_error_code
 from tests.support.waiting import wait_until
 
@@ -33,8 +33,7 @@ async def test_token_signed_with_another_secret_is_rejected(customer, anonymous)
 async def test_expired_sessions_are_deleted(runtime, customer, run_tasks_after):
     await run_tasks_after(days=90)
 
-    async with open_transaction(runtime) as transaction:
-        assert (await transaction.session.exec(select(AuthSession))).all() == []
+    assert await select_rows(runtime, select(AuthSession)) == []
 
 
 @pytest.mark.parametrize("token", ["invalid", None, 7, "\ud800"])

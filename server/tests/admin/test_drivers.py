@@ -2,7 +2,7 @@ import pytest
 from sqlmodel import select
 
 from rawan.admin.models import AuditEntry
-from rawan.runtime.transaction import open_transaction
+from tests.support.database import select_rows
 from tests.support.drivers import (
     get_assignment,
     get_driver_profile,
@@ -70,8 +70,7 @@ async def test_decision_is_audited(admin, driver, runtime):
     await post_decision(admin, driver, "suspend", reason="Unsafe driving")
 
     columns = select(AuditEntry.admin_id, AuditEntry.action, AuditEntry.affected_user_id)
-    async with open_transaction(runtime) as transaction:
-        entries = (await transaction.session.exec(columns)).all()
+    entries = await select_rows(runtime, columns)
     assert entries == [(admin.id, "suspend_driver", driver.id)]
 
 

@@ -1,7 +1,6 @@
 """A seeded API process of its own, with a memory limit."""
 
 import asyncio
-import socket
 
 import httpx
 import psutil
@@ -10,6 +9,7 @@ import pytest
 from dev.processes import API_ARGUMENTS, run_module, wait_for_api
 from dev.seed import seed_database
 from dev.services import create_isolated_settings
+from tests.support.ports import find_free_port
 
 MEMORY_HEADROOM_BYTES = 300 * 1024 * 1024
 
@@ -27,8 +27,7 @@ def server_settings():
     with create_isolated_settings() as isolated_settings:
         with asyncio.Runner(loop_factory=asyncio.new_event_loop) as runner:
             runner.run(seed_database(isolated_settings))
-        with socket.create_server(("127.0.0.1", 0)) as listener:
-            overrides = {"api_port": listener.getsockname()[1], "log_level": "ERROR"}
+        overrides = {"api_port": find_free_port(), "log_level": "ERROR"}
         settings = isolated_settings.model_copy(update=overrides)
         with run_module(API_ARGUMENTS, settings) as process:
             wait_for_api(settings.api_url)

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.fixtures.chat import post_message, send_message
+from tests.support.chat import post_message, send_message
 from tests.support.photos import upload_photo
 from tests.support.responses import get_error_code
 

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.fixtures.chat import list_message_texts, post_message, send_message
+from tests.support.chat import list_message_texts, post_message, send_message
 from tests.support.orders import apply_actions, post_action
 from tests.support.responses import get_error_code, get_json
 

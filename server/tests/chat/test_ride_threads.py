@@ -2,7 +2,7 @@ import asyncio
 
 import pytest
 
-from tests.fixtures.chat import list_message_texts, post_message, send_message
+from tests.support.chat import list_message_texts, post_message, send_message
 from tests.support.responses import get_error_code, get_json
 from tests.support.rides import apply_ride_actions
 

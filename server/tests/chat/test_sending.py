@@ -3,7 +3,7 @@ from uuid import uuid4
 
 import pytest
 
-from tests.fixtures.chat import list_message_texts, post_message, send_message
+from tests.support.chat import list_message_texts, post_message, send_message
 from tests.support.responses import get_error_code, get_items, get_json
 
 

@@ -1,4 +1,4 @@
-from tests.fixtures.chat import send_message
+from tests.support.chat import send_message
 from tests.support.responses import get_error_code, get_items, get_json
 
 

@@ -2,8 +2,6 @@ import asyncio
 
 import pytest
 
-from rawan.accounts.models import Block, User
-from rawan.runtime.transaction import open_transaction
 from tests.support.drivers import SADDAR, get_offer, offset_position
 from tests.support.responses import get_items
 from tests.support.rides import book_ride
@@ -55,11 +53,9 @@ async def test_driver_is_not_offered_their_own_booking(driver):
 
 
 @pytest.mark.parametrize("is_customer_blocker", [True, False])
-async def test_blocked_pair_is_not_matched(customer, driver, runtime, is_customer_blocker):
+async def test_blocked_pair_is_not_matched(customer, driver, is_customer_blocker):
     blocker, blocked = (customer, driver) if is_customer_blocker else (driver, customer)
-    async with open_transaction(runtime) as transaction:
-        block = Block(blocker_id=blocker.id, blocked_id=blocked.id, created_at=transaction.now)
-        transaction.session.add(block)
+    await blocker.put(f"/blocks/{blocked.id}")
 
     await book_ride(customer)
 
@@ -67,9 +63,10 @@ async def test_blocked_pair_is_not_matched(customer, driver, runtime, is_custome
 
 
 @pytest.mark.parametrize("column", ["suspended_at", "deletion_requested_at"])
-async def test_restricted_user_is_not_matched(customer, driver, runtime, socket_events, column):
-    async with open_transaction(runtime) as transaction:
-        setattr(await transaction.session.get_one(User, driver.id), column, transaction.now)
+async def test_restricted_user_is_not_matched(
+    customer, driver, set_user_timestamp, socket_events, column
+):
+    await set_user_timestamp(driver, column)
 
     await book_ride(customer)
 

@@ -5,7 +5,7 @@ import pytest
 
 from rawan.geo.schemas import Coordinates
 from rawan.listings.grid import snap_to_grid
-from tests.fixtures.listings import SADDAR, is_cover_stored, post_listing
+from tests.support.listings import SADDAR, is_cover_stored, post_listing
 from tests.support.photos import upload_photo
 from tests.support.responses import get_error_code, get_items, get_json
 

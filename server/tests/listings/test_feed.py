@@ -7,7 +7,7 @@ from rawan.listings import service
 from rawan.listings.models import Listing
 from rawan.listings.visibility import build_listed_condition
 from rawan.runtime.transaction import open_transaction
-from tests.fixtures.listings import HAYATABAD, SADDAR, UNIVERSITY_TOWN
+from tests.support.listings import HAYATABAD, SADDAR, UNIVERSITY_TOWN
 from tests.support.responses import get_error_code, get_items, get_json
 
 

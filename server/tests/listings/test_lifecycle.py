@@ -1,6 +1,6 @@
 import pytest
 
-from tests.fixtures.listings import HAYATABAD, is_cover_stored
+from tests.support.listings import HAYATABAD, is_cover_stored
 from tests.support.photos import upload_photo
 from tests.support.responses import get_error_code, get_items, get_json
 

@@ -8,7 +8,7 @@ from typer.testing import CliRunner
 from rawan import cli
 from rawan.accounts.models import User
 from rawan.admin.models import AuditEntry
-from rawan.runtime.transaction import open_transaction
+from tests.support.database import select_rows
 from tests.support.ports import find_free_port
 from tests.support.responses import get_json
 
@@ -20,8 +20,7 @@ async def run_create_admin(phone):
 
 
 async def list_rows(runtime, table):
-    async with open_transaction(runtime) as transaction:
-        return (await transaction.session.exec(select(table))).all()
+    return await select_rows(runtime, select(table))
 
 
 async def test_create_admin_creates_the_account(runtime):

@@ -3,9 +3,7 @@ from uuid import uuid4
 
 import pytest
 
-from rawan.accounts.models import Block
-from rawan.accounts.service import lock_user
-from rawan.runtime.transaction import open_transaction
+from tests.support.admin import request_deletion
 from tests.support.orders import (
     build_line,
     build_order_body,
@@ -143,18 +141,14 @@ async def test_vendor_cannot_order_from_their_own_restaurant(vendor):
     assert await get_problem_codes(vendor, vendor) == {"restaurant_unavailable"}
 
 
-async def test_block_between_customer_and_vendor_blocks_checkout(customer, vendor, runtime):
-    async with open_transaction(runtime) as transaction:
-        transaction.session.add(
-            Block(blocker_id=vendor.id, blocked_id=customer.id, created_at=transaction.now)
-        )
+async def test_block_between_customer_and_vendor_blocks_checkout(customer, vendor):
+    await vendor.put(f"/blocks/{customer.id}")
 
     assert await get_problem_codes(customer, vendor) == {"restaurant_unavailable"}
 
 
-async def test_deletion_request_blocks_a_new_order(customer, vendor, runtime):
-    async with open_transaction(runtime) as transaction:
-        (await lock_user(transaction, customer.id)).deletion_requested_at = transaction.now
+async def test_deletion_request_blocks_a_new_order(customer, vendor):
+    await request_deletion(customer)
 
     assert get_error_code(await post_order(customer, vendor)) == "deletion_pending"
 

@@ -1,6 +1,6 @@
 from uuid import uuid4
 
-from tests.fixtures.chat import post_message
+from tests.support.chat import post_message
 from tests.support.responses import get_error_code, get_items, get_json
 
 

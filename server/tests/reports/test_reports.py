@@ -6,20 +6,14 @@ from sqlmodel import select
 
 from rawan.reports import service
 from rawan.reports.models import Report
-from rawan.runtime.transaction import open_transaction
+from tests.support.admin import post_report
+from tests.support.database import select_rows
 from tests.support.responses import get_error_code
 
 
-async def post_report(reporter, target_type, target_id, **overrides):
-    target = {"type": target_type, "id": str(target_id)}
-    body = {"clientId": str(uuid4()), "target": target, "reason": "scam", **overrides}
-    return await reporter.post("/reports", json=body)
-
-
 async def list_reports(runtime):
-    async with open_transaction(runtime) as transaction:
-        statement = select(Report.reported_user_id, Report.listing_id, Report.note, Report.status)
-        return (await transaction.session.exec(statement)).all()
+    statement = select(Report.reported_user_id, Report.listing_id, Report.note, Report.status)
+    return await select_rows(runtime, statement)
 
 
 async def test_listing_report_names_the_seller(customer, seller, listing, runtime):

@@ -26,10 +26,14 @@ async def suspend_user(admin, user):
     return get_json(await post_suspension(admin, user))
 
 
-async def create_report(reporter, target_type, target_id, note=""):
+async def post_report(reporter, target_type, target_id, **overrides):
     target = {"type": target_type, "id": str(target_id)}
-    body = {"clientId": str(uuid4()), "target": target, "reason": "scam", "note": note}
-    return get_json(await reporter.post("/reports", json=body))
+    body = {"clientId": str(uuid4()), "target": target, "reason": "scam", **overrides}
+    return await reporter.post("/reports", json=body)
+
+
+async def create_report(reporter, target_type, target_id, note=""):
+    return get_json(await post_report(reporter, target_type, target_id, note=note))
 
 
 async def get_overview(admin):

@@ -5,9 +5,8 @@ from uuid import uuid4
 from sqlalchemy import Text, cast, select
 
 from rawan.tables import metadata
-from tests.fixtures.chat import send_message
-from tests.fixtures.listings import post_listing
 from tests.support.admin import create_report
+from tests.support.chat import send_message
 from tests.support.drivers import (
     SADDAR,
     post_decision,
@@ -15,6 +14,7 @@ from tests.support.drivers import (
     put_application,
     put_availability,
 )
+from tests.support.listings import post_listing
 from tests.support.orders import apply_actions, place_order, post_action
 from tests.support.photos import upload_photo
 from tests.support.responses import get_json
