@@ -31,7 +31,7 @@ async def code(request_code, sms_gateway):
 
 
 @pytest.fixture
-def wrong_code(code):
+def incorrect_code(code):
     return f"{(int(code) + 1) % 1_000_000:06d}"
 
 
@@ -77,17 +77,19 @@ async def test_code_is_stored_as_a_hash(runtime, code):
     assert stored_code.code_hash.startswith("$pbkdf2-sha256$")
 
 
-async def test_only_three_of_ten_concurrent_wrong_codes_are_checked(
-    runtime, verify_code, wrong_code
+async def test_only_three_of_ten_concurrent_incorrect_codes_are_checked(
+    runtime, verify_code, incorrect_code
 ):
-    await asyncio.gather(*(verify_code(wrong_code) for _ in range(10)))
+    await asyncio.gather(*(verify_code(incorrect_code) for _ in range(10)))
 
     [stored_code] = await list_stored_codes(runtime)
     assert stored_code.failed_attempt_count == 3
 
 
-async def test_correct_code_fails_after_concurrent_wrong_codes(verify_code, code, wrong_code):
-    await asyncio.gather(*(verify_code(wrong_code) for _ in range(10)))
+async def test_correct_code_fails_after_concurrent_incorrect_codes(
+    verify_code, code, incorrect_code
+):
+    await asyncio.gather(*(verify_code(incorrect_code) for _ in range(10)))
 
     assert get_error_code(await verify_code(code)) == "code_attempt_limit"
 

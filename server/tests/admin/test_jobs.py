@@ -25,9 +25,13 @@ async def test_pages_hold_each_live_job_once(admin, customer, vendor, create_rid
     jobs = [await create_ride(), *[await place_order(customer, vendor) for _ in range(2)]]
 
     page = get_json(await admin.get("/admin/jobs/live", params={"limit": 2}))
-    rest = get_items(await admin.get("/admin/jobs/live", params={"cursor": page["nextCursor"]}))
+    next_items = get_items(
+        await admin.get("/admin/jobs/live", params={"cursor": page["nextCursor"]})
+    )
 
-    assert sorted(job["id"] for job in page["items"] + rest) == sorted(job["id"] for job in jobs)
+    assert sorted(job["id"] for job in page["items"] + next_items) == sorted(
+        job["id"] for job in jobs
+    )
 
 
 async def test_cancellations_after_pickup_are_listed_with_their_reasons(

@@ -41,7 +41,7 @@ async def test_overdue_jobs_are_counted_among_live_jobs(admin, create_ride, cloc
     assert (overview["liveJobCount"], overview["overdueJobCount"]) == (2, 1)
 
 
-async def test_each_queue_counts_its_waiting_work(admin, applicant, customer):
+async def test_each_queue_counts_its_pending_entries(admin, applicant, customer):
     await post_application(customer)
     await create_report(customer, "user", applicant.id)
 

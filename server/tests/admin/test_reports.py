@@ -46,7 +46,7 @@ async def test_repeated_closing_notifies_the_reporter_once(admin, customer, repo
     assert await list_notification_titles(customer) == ["We reviewed your report"]
 
 
-async def test_removed_listing_is_gone_for_buyers(admin, customer, listing):
+async def test_removed_listing_has_the_removed_status(admin, customer, listing):
     await post_removal(admin, listing)
 
     assert get_json(await customer.get(f"/listings/{listing['id']}"))["status"] == "removed"
@@ -61,7 +61,7 @@ async def test_removal_closes_only_the_reports_of_the_listing(admin, customer, s
     assert await list_report_ids(admin, "open") == [user_report["id"]]
 
 
-async def test_removal_tells_the_seller_the_reason(admin, seller, listing):
+async def test_removal_notifies_the_seller_with_the_reason(admin, seller, listing):
     await post_removal(admin, listing)
 
     (notification,) = get_items(await seller.get("/notifications"))

@@ -25,10 +25,13 @@ async def test_session_stays_revoked_after_reinstatement(admin, customer):
 
 async def test_sockets_are_closed(admin, customer, connect_socket):
     socket = await connect_socket(customer.token)
+    reasons = []
+    socket.on("disconnect", reasons.append)
 
     await suspend_user(admin, customer)
 
-    await wait_until(lambda: not socket.connected)
+    await wait_until(lambda: reasons)
+    assert reasons == ["server disconnect"]
 
 
 async def test_both_decisions_are_pushed(admin, customer, push_gateway, run_tasks_after):

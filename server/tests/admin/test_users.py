@@ -23,7 +23,7 @@ async def test_search_ignores_keyboard_variants_of_a_letter(admin, create_user):
 
 
 @pytest.mark.parametrize("query", ["%", "_", "-", "0399"])
-async def test_query_without_a_match_lists_nobody(admin, query):
+async def test_query_without_a_match_is_empty(admin, query):
     assert await search_names(admin, q=query) == []
 
 

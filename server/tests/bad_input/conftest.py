@@ -43,8 +43,8 @@ def http_client(server_settings):
 
 @pytest.fixture(scope="package")
 def create_auth_headers(http_client):
-    def create(login):
+    def _create_auth_headers(login):
         token = http_client.post("/dev/sessions", json={"phone": login.phone}).json()["token"]
         return {"Authorization": f"Bearer {token}"}
 
-    return create
+    return _create_auth_headers

@@ -77,7 +77,7 @@ def test_formatted_price_parses_to_its_amount(amount, template):
     assert parse_value(Price, template.format(amount).translate(URDU_DIGITS)) == amount
 
 
-def test_name_loses_control_characters_and_extra_spaces():
+def test_name_is_stripped_of_control_characters_and_extra_spaces():
     assert parse_value(Name, " \u200fGul \n Rehman\x00 ") == "Gul Rehman"
 
 

@@ -11,7 +11,7 @@ from tests.support.responses import get_items, get_json
 
 @pytest.fixture
 def create_earning(runtime, driver):
-    async def create(amount, timestamp, job_type=JobType.RIDE):
+    async def _create_earning(amount, timestamp, job_type=JobType.RIDE):
         earning = Earning(
             driver_id=driver.id,
             job_type=job_type,
@@ -24,7 +24,7 @@ def create_earning(runtime, driver):
         async with open_transaction(runtime) as transaction:
             transaction.session.add(earning)
 
-    return create
+    return _create_earning
 
 
 async def get_summary(driver):

@@ -30,13 +30,13 @@ def delivery_search(customer):
 
 @pytest.fixture
 def expire_offers(customer, driver, run_tasks_after):
-    async def expire(offer_count, run_tasks=run_tasks_after):
+    async def _expire_offers(offer_count, run_tasks=run_tasks_after):
         for _ in range(offer_count):
             ride = await book_ride(customer)
             await run_tasks(seconds=20)
             await apply_ride_actions(customer, ride, "cancel")
 
-    return expire
+    return _expire_offers
 
 
 async def test_open_offer_is_resumed_with_its_deadline(driver, socket_events, create_ride, clock):
@@ -91,7 +91,9 @@ async def test_timeouts_in_an_outage_do_not_count(driver, expire_offers, run_tas
     assert (await get_assignment(driver))["online"]
 
 
-async def test_going_offline_passes_the_offer_on(customer, create_drivers, run_tasks_after):
+async def test_going_offline_offers_the_ride_to_the_next_driver(
+    customer, create_drivers, run_tasks_after
+):
     first, second = await create_drivers(1, 2)
     ride = await book_ride(customer)
 

@@ -146,7 +146,7 @@ def test_imported_place_takes_the_district_of_a_nearby_curated_place(build_regio
     assert region.gazetteer.places[-1].district == "Peshawar"
 
 
-def test_name_option_survives_quoting(build_region):
+def test_name_option_with_quotes_round_trips(build_region):
     assert build_region("--name", 'مردان "City"').name == 'مردان "City"'
 
 

@@ -50,7 +50,7 @@ def test_oneway_road_is_driven_in_coordinate_order(start, end, expected_km):
     assert find_distance_km(roads, start, end) == expected_km
 
 
-def test_route_uses_the_farther_carriageway_when_it_leads_the_right_way():
+def test_route_uses_the_farther_carriageway_if_its_direction_matches():
     eastbound = build_road((0, 0), (4, 0), is_oneway=True)
     westbound = build_road((4, 0), (4, 0.02), (0, 0.02), (0, 0), is_oneway=True)
 

@@ -72,7 +72,7 @@ async def test_photo_of_another_user_is_rejected(seller, customer):
     assert get_error_code(await post_listing(seller, photoIds=[photo["id"]])) == "photo_not_found"
 
 
-async def test_attached_photo_survives_the_cleanup(seller, listing, run_tasks_after):
+async def test_cleanup_retains_an_attached_photo(seller, listing, run_tasks_after):
     await run_tasks_after(days=2)
 
     assert await is_cover_stored(seller, listing)

@@ -12,11 +12,11 @@ TEMPLATE = "account_reinstated"
 
 @pytest.fixture
 def send_notification(runtime):
-    async def send(user, target=NotificationTarget.SETTINGS):
+    async def _send_notification(user, target=NotificationTarget.SETTINGS):
         async with open_transaction(runtime) as transaction:
             await notify_user(transaction, user.id, TEMPLATE, target=target)
 
-    return send
+    return _send_notification
 
 
 async def test_notification_reaches_the_socket(customer, connect_socket, send_notification):

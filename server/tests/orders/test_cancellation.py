@@ -71,8 +71,13 @@ async def test_courier_cannot_cancel_before_pickup(driver, assigned_order):
     assert get_error_code(await post_cancellation(driver, assigned_order)) == "invalid_transition"
 
 
-async def test_courier_cancels_after_pickup_without_an_earning(driver, picked_up_order):
+async def test_courier_cancels_after_pickup_with_a_reason(driver, picked_up_order):
     cancelled = get_json(await post_cancellation(driver, picked_up_order))
 
     assert (cancelled["endCause"], cancelled["endReason"]) == ("cancelled_by_courier", "Breakdown")
+
+
+async def test_cancelled_delivery_has_no_earning(driver, picked_up_order):
+    get_json(await post_cancellation(driver, picked_up_order))
+
     assert get_items(await driver.get("/drivers/me/earnings")) == []

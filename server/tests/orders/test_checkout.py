@@ -74,6 +74,13 @@ async def test_price_change_rejects_the_order_with_the_new_total(customer, vendo
         "code": "total_changed",
         "message": "Prices have changed. Your total is now Rs 800.",
     }
+
+
+async def test_price_change_creates_no_order(customer, vendor):
+    await put_menu_item(vendor, vendor.menu_item, price=350)
+
+    await post_order(customer, vendor)
+
     assert get_items(await vendor.get("/orders/board")) == []
 
 

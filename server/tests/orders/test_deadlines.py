@@ -21,16 +21,23 @@ async def test_unanswered_order_is_rejected_after_five_minutes(
     assert (await get_order(customer, order))["status"] == expected
 
 
-async def test_late_acceptance_rejects_the_order_without_the_worker(customer, vendor, order, clock):
+async def test_late_acceptance_fails_without_the_worker(customer, vendor, order, clock):
     clock.advance_time(minutes=5, seconds=1)
 
     response = await post_action(vendor, order, "accept")
 
     assert get_error_code(response) == "order_expired"
+
+
+async def test_late_acceptance_rejects_the_order_without_the_worker(customer, vendor, order, clock):
+    clock.advance_time(minutes=5, seconds=1)
+
+    await post_action(vendor, order, "accept")
+
     assert (await get_order(customer, order))["status"] == "rejected"
 
 
-async def test_late_acceptance_tells_the_customer_once(
+async def test_late_acceptance_notifies_the_customer_once(
     customer, vendor, order, clock, run_tasks_after
 ):
     clock.advance_time(minutes=5, seconds=1)
@@ -92,7 +99,7 @@ async def test_order_without_a_courier_ends_thirty_minutes_after_ready(
     assert (await get_order(customer, ready_order))["endCause"] == expected
 
 
-async def test_no_courier_cancellation_tells_everyone(
+async def test_no_courier_cancellation_notifies_every_party(
     customer, vendor, ready_order, run_tasks_after
 ):
     await run_tasks_after(minutes=30)

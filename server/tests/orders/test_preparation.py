@@ -68,4 +68,10 @@ async def test_free_delivery_is_never_offered(customer, create_vendor, driver, r
 
     await run_tasks_after(seconds=1)
 
-    assert (order["isVendorDelivery"], await get_offer(driver)) == (True, None)
+    assert await get_offer(driver) is None
+
+
+async def test_free_delivery_is_assigned_to_the_vendor(customer, create_vendor):
+    order = await place_order(customer, await create_vendor(deliveryFee=0), expectedTotal=600)
+
+    assert order["isVendorDelivery"]

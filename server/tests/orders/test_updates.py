@@ -5,7 +5,7 @@ from tests.support.orders import apply_actions, get_order, place_order, post_act
 
 @pytest.fixture
 def run_order_to_delivery(vendor, driver, order, run_tasks_after):
-    async def run():
+    async def _run_order_to_delivery():
         for user, actions in (
             (vendor, ["accept", "start-preparing", "ready"]),
             (driver, ["accept-delivery", "pick-up", "deliver"]),
@@ -14,7 +14,7 @@ def run_order_to_delivery(vendor, driver, order, run_tasks_after):
                 await apply_actions(user, order, action)
                 await run_tasks_after(seconds=1)
 
-    return run
+    return _run_order_to_delivery
 
 
 def list_push_titles(push_gateway, user, order):

@@ -83,7 +83,7 @@ async def test_profile_update_keeps_the_approval(vendor):
     assert (restaurant["deliveryFee"], restaurant["status"]) == (150, "approved")
 
 
-async def test_close_restaurant_tells_the_vendor(vendor, runtime, socket_events):
+async def test_close_restaurant_emits_an_update(vendor, runtime, socket_events):
     async with open_transaction(runtime) as transaction:
         await close_restaurant(transaction, vendor.id)
 

@@ -17,7 +17,7 @@ from tests.support.rides import (
 
 
 @pytest.fixture(params=["cancel first", "accept first"])
-async def raced_ride(request, customer, driver, socket_events, create_ride):
+async def concurrently_cancelled_ride(request, customer, driver, socket_events, create_ride):
     """A ride whose cancel and accept requests ran concurrently."""
     ride = await create_ride()
     actions = [post_ride_action(customer, ride, "cancel"), post_ride_action(driver, ride, "accept")]
@@ -25,16 +25,16 @@ async def raced_ride(request, customer, driver, socket_events, create_ride):
     return await get_ride(customer, ride)
 
 
-async def test_cancel_wins_a_race_with_accept(raced_ride):
-    assert raced_ride["status"] == "cancelled"
+async def test_concurrent_cancel_and_accept_end_cancelled(concurrently_cancelled_ride):
+    assert concurrently_cancelled_ride["status"] == "cancelled"
 
 
-@pytest.mark.usefixtures("raced_ride")
+@pytest.mark.usefixtures("concurrently_cancelled_ride")
 async def test_race_with_cancel_frees_the_driver(driver):
     assert await get_assignment(driver) == {"online": True, "offer": None, "job": None}
 
 
-@pytest.mark.usefixtures("raced_ride")
+@pytest.mark.usefixtures("concurrently_cancelled_ride")
 async def test_race_with_cancel_sends_the_driver_a_closed_offer(driver, socket_events):
     statuses = {offer["status"] for offer in socket_events.list_payloads(driver, "ride:offer")}
 

@@ -93,7 +93,7 @@ async def test_concurrent_tasks_report_no_driver_once(customer, run_tasks_after)
     assert await list_notification_titles(customer) == ["No driver found"]
 
 
-async def test_only_the_current_offer_wins_concurrent_accepts(customer, reoffered_ride):
+async def test_concurrent_accepts_succeed_only_for_the_current_offer(customer, reoffered_ride):
     ride, drivers = reoffered_ride
 
     late_response, _ = await accept_concurrently(ride, drivers)

@@ -22,14 +22,14 @@ HTTP_HEADER_BYTES = 700
 def record_trip(clock):
     """Advance the clock by 10 minutes and return the samples of a straight trip in that time."""
 
-    def record(distance_km):
+    def _record_trip(distance_km):
         samples = []
         for index in range(1, 121):
             clock.advance_time(seconds=5)
             samples.append((offset_position(SADDAR, east_km=distance_km * index / 120), clock.now))
         return samples
 
-    return record
+    return _record_trip
 
 
 @pytest.fixture
@@ -132,7 +132,7 @@ async def test_longer_trip_is_priced_by_the_travelled_distance(recalculated_ride
     assert recalculated_ride["finalFare"] == 50 + 20 * 6 + 2 * 10
 
 
-async def test_both_parties_see_why_the_fare_changed(customer, driver, recalculated_ride):
+async def test_both_parties_get_the_fare_recalculation(customer, driver, recalculated_ride):
     views = [await get_ride(user, recalculated_ride) for user in (customer, driver)]
 
     assert [view["fareRecalculation"]["distanceKm"] for view in views] == [6, 6]
@@ -163,7 +163,7 @@ async def test_location_update_during_a_ride_runs_four_statements(
     assert len(sql_statements) == 4
 
 
-async def test_15_minute_ride_costs_the_customer_under_100_kb(
+async def test_15_minute_ride_transfers_under_100_kb_to_the_customer(
     customer, driver, socket_events, create_ride, send_location
 ):
     ride = await create_ride("accepted")
