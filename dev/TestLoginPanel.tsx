@@ -53,7 +53,7 @@ function PanelContent(): ReactElement {
       <AppText variant="captionLabel" color="warning" align="center">
         {lastCode ? `Last code: ${lastCode}` : "Test logins"}
       </AppText>
-      <Row wrap gap="none" justify="center" style={styles.logins}>
+      <Row wrap gap="xs" justify="center">
         {logins.map((login) => (
           <Chip key={login.phone} label={login.label} onPress={() => signIn.mutate(login)} />
         ))}
@@ -91,5 +91,4 @@ const useStyles = createThemedStyles((colors) => ({
     paddingTop: spacing.sm,
     backgroundColor: colors.warningTint,
   },
-  logins: { columnGap: spacing.sm },
 }));

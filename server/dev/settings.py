@@ -4,7 +4,7 @@ from pathlib import Path
 
 from pydantic import DirectoryPath, SecretStr
 
-from rawan.core.settings import Settings
+from rawan.core.settings import LogLevel, Settings
 
 SERVER_DIRECTORY = Path(__file__).parent.parent
 DATA_DIRECTORY = SERVER_DIRECTORY / ".data"
@@ -19,6 +19,8 @@ class DevSettings(Settings):
     region_directory: DirectoryPath = SERVER_DIRECTORY / "regions" / "peshawar"
     upload_directory: Path = DATA_DIRECTORY / "uploads"
     support_phone: str = "+923000000000"
+    # The simulator's requests would otherwise fill the terminal.
+    log_level: LogLevel = "WARNING"
     api_port: int = 8000
 
     @property

@@ -9,6 +9,8 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MIN_SECRET_LENGTH = 32
 
+LogLevel = Literal["DEBUG", "INFO", "WARNING", "ERROR"]
+
 Port = Annotated[int, Field(ge=1, le=65535)]
 
 
@@ -31,7 +33,7 @@ class Settings(DatabaseSettings):
     upload_directory: Path
     support_phone: str
     daily_sms_budget: int = Field(default=5000, ge=0)
-    log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
+    log_level: LogLevel = "INFO"
 
 
 class ApiSettings(EnvironmentSettings):
