@@ -34,14 +34,15 @@ async def test_sockets_are_closed(admin, customer, connect_socket):
     assert reasons == ["server disconnect"]
 
 
-async def test_both_decisions_are_pushed(admin, customer, push_gateway, run_tasks_after):
+async def test_both_decisions_are_sent_by_sms(admin, customer, sms_gateway):
     await suspend_user(admin, customer)
+
     await admin.post(f"/admin/users/{customer.id}/reinstate")
 
-    await run_tasks_after(seconds=1)
-
-    titles = {push.title for push in push_gateway.list_pushes(customer.id)}
-    assert titles == {"Your account is suspended", "Welcome back"}
+    assert [message.text for message in sms_gateway.messages] == [
+        "Your Rawan account is suspended. Reason: Threatened a customer",
+        "Your Rawan account is active again.",
+    ]
 
 
 async def test_driver_is_set_offline(admin, driver):

@@ -3,18 +3,17 @@
 from typing import Any
 from uuid import UUID
 
-import structlog
 from sqlmodel import col, or_, update
 from sqlmodel.sql.expression import Select
 
 from rawan.account_deletion.job_erasure import select_job_ids
 from rawan.account_deletion.service import build_deletion_request, complete_deletion
-from rawan.accounts.errors import SmsUnavailableError
 from rawan.accounts.models import User
 from rawan.admin.audit import record_admin_action
 from rawan.admin.contacts import build_contact, get_contact_columns
 from rawan.admin.deletions.schemas import AdminDeletionRequestPublic
 from rawan.admin.models import AuditAction, AuditEntry
+from rawan.admin.sms import commit_and_send_sms
 from rawan.core.database import AnyRow
 from rawan.core.pagination import Page, PageQuery
 from rawan.core.translations import translate_message
@@ -29,8 +28,6 @@ REQUEST_PAGINATOR = Paginator(
     [REQUESTED_AT, col(User.id)],
     descending=False,
 )
-
-logger = structlog.get_logger()
 
 
 async def list_deletion_requests(
@@ -48,14 +45,8 @@ async def complete_deletion_request(transaction: Transaction, admin: User, user_
     await transaction.session.exec(update(AuditEntry).where(concerns_user).values(detail=""))
     record_admin_action(transaction, admin, AuditAction.COMPLETE_DELETION, affected_user_id=user_id)
     user = await transaction.session.get_one(User, user_id)
-    await transaction.commit()
-
-    # The account can no longer receive a notification.
     text = translate_message(user.locale, "sms.deletion_completed")
-    try:
-        await transaction.runtime.gateways.sms.send(phone, text)
-    except SmsUnavailableError:
-        logger.warning("deletion_confirmation_failed", user_id=str(user_id))
+    await commit_and_send_sms(transaction, phone, text)
 
 
 def _build_request_public(user: AnyRow) -> AdminDeletionRequestPublic:

@@ -10,6 +10,7 @@ from rawan.accounts.service import lock_user
 from rawan.accounts.sessions import revoke_user_sessions
 from rawan.admin.audit import record_admin_action
 from rawan.admin.models import AuditAction
+from rawan.admin.sms import commit_and_send_sms
 from rawan.admin.users.errors import SelfSuspensionError
 from rawan.core.errors import InvalidTransitionError
 from rawan.core.translations import translate_message
@@ -43,13 +44,7 @@ async def suspend_user(transaction: Transaction, admin: User, user_id: UUID, rea
     record_admin_action(
         transaction, admin, AuditAction.SUSPEND_USER, affected_user_id=user_id, detail=reason
     )
-    await notify_user(
-        transaction,
-        user_id,
-        "account_suspended",
-        target=NotificationTarget.SETTINGS,
-        parameters={"reason": reason},
-    )
+    await _publish_decision(transaction, user, "account_suspended", reason=reason)
 
 
 async def reinstate_user(transaction: Transaction, admin: User, user_id: UUID) -> None:
@@ -58,9 +53,18 @@ async def reinstate_user(transaction: Transaction, admin: User, user_id: UUID) -
         raise InvalidTransitionError(f"user {user_id} is not suspended")
     user.suspended_at = None
     record_admin_action(transaction, admin, AuditAction.REINSTATE_USER, affected_user_id=user_id)
+    await _publish_decision(transaction, user, "account_reinstated")
+
+
+async def _publish_decision(
+    transaction: Transaction, user: User, template: str, **parameters: str
+) -> None:
+    assert user.phone is not None
     await notify_user(
-        transaction, user_id, "account_reinstated", target=NotificationTarget.SETTINGS
+        transaction, user.id, template, target=NotificationTarget.SETTINGS, parameters=parameters
     )
+    text = translate_message(user.locale, f"sms.{template}", parameters)
+    await commit_and_send_sms(transaction, user.phone, text)
 
 
 async def _resolve_active_jobs(transaction: Transaction, user_id: UUID) -> None:
