@@ -52,6 +52,7 @@ async def build_listing_public(
     transaction: Transaction, listing: Listing, locale: Locale, origin: Position | None = None
 ) -> ListingPublic:
     summary = build_summary(listing, locale, origin)
+    photos = [build_public_photo(photo_id) for photo_id in listing.photo_ids]
     return ListingPublic(
         **dict(summary),
         seller_id=listing.seller_id,
@@ -59,7 +60,8 @@ async def build_listing_public(
         description=listing.description,
         service_area=listing.service_area,
         photo_ids=listing.photo_ids,
-        photo_urls=[build_public_photo(photo_id).url for photo_id in listing.photo_ids],
+        photo_urls=[photo.url for photo in photos],
+        thumbnail_urls=[photo.thumbnail_url for photo in photos],
         location=ListingLocationPublic(label=summary.locality, lat=listing.lat, lng=listing.lng),
         created_at=listing.created_at,
         sold_at=listing.sold_at,

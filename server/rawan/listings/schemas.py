@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import Field, ValidationInfo, computed_field, field_validator
+from pydantic import Field, ValidationInfo, field_validator
 from pydantic_core import PydanticCustomError
 
 from rawan.core.fields import MAX_NAME_LENGTH, CleanLine, LongText, Price, SearchQuery
@@ -10,7 +10,6 @@ from rawan.core.pagination import PageQuery
 from rawan.core.schemas import Schema
 from rawan.geo.schemas import MAX_LABEL_LENGTH, Coordinates, OriginQuery
 from rawan.listings.models import CATEGORIES_BY_TYPE, ListingCategory, ListingStatus, ListingType
-from rawan.photos.urls import build_public_photo
 
 MIN_TITLE_LENGTH = 3
 MAX_TITLE_LENGTH = 80
@@ -94,13 +93,10 @@ class ListingPublic(ListingSummaryPublic):
     service_area: str
     photo_ids: list[UUID]
     photo_urls: list[str] = Field(description="In the order of photoIds; the first is the cover")
+    thumbnail_urls: list[str] = Field(description="In the order of photoIds")
     location: ListingLocationPublic
     created_at: datetime
     sold_at: datetime | None
-
-    @computed_field(description="In the order of photoIds")
-    def thumbnail_urls(self) -> list[str]:
-        return [build_public_photo(photo_id).thumbnail_url for photo_id in self.photo_ids]
 
 
 class RemovedListingPublic(Schema):

@@ -126,6 +126,7 @@ async def load_restaurant_public(
         id=restaurant.id,
         name=restaurant.name,
         photo_url=build_photo_url(restaurant.photo_id, PhotoSize.FULL),
+        thumbnail_url=build_photo_url(restaurant.photo_id),
         locality=restaurant.locality_names[locale],
         delivery_fee=restaurant.delivery_fee,
         min_order=restaurant.min_order,

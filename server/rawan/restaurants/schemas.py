@@ -3,13 +3,12 @@ from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, computed_field
+from pydantic import Field
 
 from rawan.core.fields import Name, Note, ParsePrice, Phone, SearchQuery
 from rawan.core.pagination import PageQuery
 from rawan.core.schemas import Schema
 from rawan.geo.schemas import Latitude, Longitude, Place
-from rawan.photos.schemas import PhotoSize
 from rawan.restaurants.models import RestaurantStatus
 
 DEFAULT_DELIVERY_RADIUS_KM = 7
@@ -94,15 +93,12 @@ class RestaurantCardPublic(RestaurantSummary):
 
 
 class RestaurantPublic(RestaurantSummary):
+    thumbnail_url: str | None
     phone: str
     location: Place
     delivery_radius_km: int
     distance_km: float | None = Field(description="null if the request has no position")
     is_in_range: bool | None
-
-    @computed_field
-    def thumbnail_url(self) -> str | None:
-        return self.photo_url and self.photo_url.replace(PhotoSize.FULL, PhotoSize.THUMBNAIL)
 
 
 class MenuItemUpdate(Schema):
