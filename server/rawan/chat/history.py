@@ -16,6 +16,7 @@ from rawan.core.errors import NotFoundError
 from rawan.core.pagination import Page, PageQuery
 from rawan.photos.urls import build_private_photo
 from rawan.runtime.paginator import Paginator
+from rawan.runtime.rows import count_rows, lock_row
 from rawan.runtime.transaction import Transaction
 
 CHAT_PHOTO_PATH = "/messages/photos"
@@ -59,19 +60,14 @@ async def mark_thread_read(
     transaction: Transaction, user: User, thread_id: UUID, sequence: int
 ) -> ThreadPublic:
     """Mark the messages up to `sequence` read. Later ones, which the app lacks, stay unread."""
-    member = await transaction.session.get(
-        ThreadMember, (thread_id, user.id), with_for_update={"key_share": True}
+    member = await lock_row(transaction, ThreadMember, (thread_id, user.id))
+    later_count = await count_rows(
+        transaction,
+        Message.thread_id == thread_id,
+        Message.sequence > sequence,
+        Message.sender_id != user.id,
     )
-    if member is None:
-        raise NotFoundError(f"user {user.id} has no thread {thread_id}")
-    result = await transaction.session.exec(
-        select(func.count()).where(
-            Message.thread_id == thread_id,
-            Message.sequence > sequence,
-            Message.sender_id != user.id,
-        )
-    )
-    member.unread_count = min(member.unread_count, result.one())
+    member.unread_count = min(member.unread_count, later_count)
     return await load_thread(transaction, user, thread_id)
 
 

@@ -3,7 +3,7 @@
 from uuid import UUID
 
 from sqlalchemy import bindparam
-from sqlmodel import col, func, select
+from sqlmodel import col, select
 
 from rawan.accounts.models import User
 from rawan.core.errors import NotFoundError
@@ -22,6 +22,7 @@ from rawan.listings.summaries import SELECT_SUMMARIES, build_summary
 from rawan.listings.visibility import IS_SELLER_VISIBLE, build_listed_condition
 from rawan.photos.urls import build_photo_url, build_public_photo
 from rawan.runtime.paginator import Paginator
+from rawan.runtime.rows import count_rows
 from rawan.runtime.transaction import Transaction
 
 OWN_LISTING_PAGINATOR = Paginator(
@@ -78,15 +79,13 @@ async def list_own_listings(
 
 async def _load_seller(transaction: Transaction, seller_id: UUID) -> SellerPublic:
     seller = await transaction.session.get_one(User, seller_id)
-    result = await transaction.session.exec(
-        select(func.count()).where(
-            Listing.seller_id == seller_id, build_listed_condition(transaction.now)
-        )
+    listing_count = await count_rows(
+        transaction, Listing.seller_id == seller_id, build_listed_condition(transaction.now)
     )
     return SellerPublic(
         id=seller.id,
         name=seller.name,
         photo_url=build_photo_url(seller.photo_id),
         joined_at=seller.created_at,
-        listing_count=result.one(),
+        listing_count=listing_count,
     )

@@ -4,7 +4,7 @@ from collections.abc import Mapping
 from uuid import UUID
 
 from sqlalchemy import bindparam
-from sqlmodel import and_, col, func, select, update
+from sqlmodel import and_, col, select, update
 
 from rawan.accounts.models import User
 from rawan.core.database import AnyRow
@@ -13,6 +13,7 @@ from rawan.core.translations import Locale, translate_message
 from rawan.notifications.models import Notification, NotificationTarget
 from rawan.notifications.schemas import NotificationPublic
 from rawan.runtime.paginator import Paginator
+from rawan.runtime.rows import count_rows
 from rawan.runtime.transaction import Transaction
 
 # An offer lasts seconds and a thread has its own unread count, so the bell omits both.
@@ -81,12 +82,9 @@ async def list_notifications(
 
 
 async def count_unread_notifications(transaction: Transaction, user: User) -> int:
-    result = await transaction.session.exec(
-        select(func.count()).where(
-            Notification.user_id == user.id, col(Notification.read_at).is_(None), IS_LISTED
-        )
+    return await count_rows(
+        transaction, Notification.user_id == user.id, col(Notification.read_at).is_(None), IS_LISTED
     )
-    return result.one()
 
 
 async def mark_notifications_read(transaction: Transaction, user: User) -> None:

@@ -14,8 +14,9 @@ from rawan.core.database import AnyRow
 from rawan.core.errors import NotFoundError
 from rawan.core.pagination import Page
 from rawan.core.translations import Locale
-from rawan.geo.distance import EARTH_RADIUS_KM, calculate_distance_km
-from rawan.geo.schemas import Coordinates
+from rawan.geo.distance import calculate_distance_km
+from rawan.geo.projection import KM_PER_DEGREE
+from rawan.geo.schemas import OriginQuery
 from rawan.photos.schemas import PhotoSize
 from rawan.photos.urls import build_photo_url
 from rawan.restaurants.menu import SELECT_MENU, build_menu_page
@@ -23,7 +24,6 @@ from rawan.restaurants.models import MenuItem, Restaurant, RestaurantStatus
 from rawan.restaurants.schemas import (
     MAX_MENU_PRICE,
     MenuItemPublic,
-    PositionQuery,
     RestaurantCardPublic,
     RestaurantPublic,
     RestaurantQuery,
@@ -33,7 +33,6 @@ from rawan.restaurants.search import build_match_condition, build_word_patterns
 from rawan.runtime.paginator import Paginator
 from rawan.runtime.transaction import Transaction
 
-KM_PER_DEGREE = math.radians(EARTH_RADIUS_KM)
 SORT_KEY_ADAPTER: TypeAdapter[tuple[bool, bool, int, float, UUID]] = TypeAdapter(
     tuple[bool, bool, Annotated[int, Field(ge=0, le=MAX_MENU_PRICE)], FiniteFloat, UUID]
 )
@@ -116,12 +115,11 @@ async def load_public_menu(transaction: Transaction, restaurant_id: UUID) -> Pag
 
 
 async def load_restaurant_public(
-    transaction: Transaction, restaurant_id: UUID, query: PositionQuery, locale: Locale
+    transaction: Transaction, restaurant_id: UUID, query: OriginQuery, locale: Locale
 ) -> RestaurantPublic:
     restaurant = await get_listed_restaurant(transaction, restaurant_id)
-    distance_km = None
-    if query.lat is not None and query.lng is not None:
-        distance_km = calculate_distance_km(restaurant, Coordinates(lat=query.lat, lng=query.lng))
+    origin = query.get_origin()
+    distance_km = None if origin is None else calculate_distance_km(restaurant, origin)
     return RestaurantPublic(
         id=restaurant.id,
         name=restaurant.name,

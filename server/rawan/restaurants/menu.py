@@ -57,7 +57,9 @@ async def create_menu_item(
         if item.client_id == values.client_id:
             return item
     if len(items) >= MAX_MENU_ITEMS:
-        raise MenuItemLimitError(f"restaurant {restaurant.id} is full", count=MAX_MENU_ITEMS)
+        raise MenuItemLimitError(
+            f"restaurant {restaurant.id} has {len(items)} items", count=MAX_MENU_ITEMS
+        )
 
     await _replace_photo(transaction, user, None, values.photo_id)
     item = MenuItem(
@@ -100,7 +102,7 @@ async def rename_category(
     items = await list_menu_items(transaction, restaurant.id)
     renamed_items = [item for item in items if item.category == values.category]
     if not renamed_items:
-        raise NotFoundError(f"restaurant {restaurant.id} has no such category")
+        raise NotFoundError(f"restaurant {restaurant.id} has no category {values.category!r}")
 
     other_items = [item for item in items if item.category != values.category]
     sibling = _find_item_in_category(other_items, values.new_name)

@@ -6,6 +6,7 @@ from fastapi import APIRouter, Query
 
 from rawan.accounts.dependencies import CurrentUser
 from rawan.core.pagination import Page
+from rawan.geo.schemas import OriginQuery
 from rawan.restaurants import browsing, menu, service
 from rawan.restaurants.schemas import (
     MenuCategoryUpdate,
@@ -14,7 +15,6 @@ from rawan.restaurants.schemas import (
     MenuItemPublic,
     MenuItemUpdate,
     OwnRestaurantPublic,
-    PositionQuery,
     RestaurantCardPublic,
     RestaurantOpenUpdate,
     RestaurantPublic,
@@ -109,7 +109,7 @@ async def delete_menu_item(item_id: UUID, transaction: TransactionDep, user: Cur
 @router.get("/{restaurant_id}")
 async def get_restaurant(
     restaurant_id: UUID,
-    query: Annotated[PositionQuery, Query()],
+    query: Annotated[OriginQuery, Query()],
     transaction: TransactionDep,
     locale: LocaleDep,
     _user: CurrentUser,

@@ -71,11 +71,6 @@ class RestaurantQuery(PageQuery):
     open_only: bool = False
 
 
-class PositionQuery(Schema):
-    lat: Latitude | None = None
-    lng: Longitude | None = None
-
-
 class RestaurantSummary(Schema):
     id: UUID
     name: str

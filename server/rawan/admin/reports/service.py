@@ -14,7 +14,7 @@ from rawan.admin.contacts import ContactRecord, build_contact, get_contact_colum
 from rawan.admin.models import AuditAction
 from rawan.admin.reports.schemas import AdminReportPublic, AdminReportQuery, ReportedListingPublic
 from rawan.core.database import AnyRow
-from rawan.core.errors import InvalidTransitionError, NotFoundError
+from rawan.core.errors import InvalidTransitionError
 from rawan.core.pagination import Page
 from rawan.listings.models import Listing
 from rawan.listings.service import check_not_removed, lock_listing, remove_listing
@@ -24,6 +24,7 @@ from rawan.notifications.service import notify_user
 from rawan.photos.urls import build_photo_url
 from rawan.reports.models import Report, ReportStatus
 from rawan.runtime.paginator import Paginator
+from rawan.runtime.rows import lock_row
 from rawan.runtime.transaction import Transaction
 
 Reporter = aliased(User)
@@ -53,9 +54,7 @@ async def list_reports(
 
 
 async def close_report(transaction: Transaction, admin: User, report_id: UUID) -> None:
-    report = await transaction.session.get(Report, report_id, with_for_update={"key_share": True})
-    if report is None:
-        raise NotFoundError(f"report {report_id} does not exist")
+    report = await lock_row(transaction, Report, report_id)
     if report.status == ReportStatus.CLOSED:
         raise InvalidTransitionError(f"report {report_id} is already closed")
     await _close_and_notify_reporter(transaction, report)

@@ -5,7 +5,7 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ColumnElement
-from sqlmodel import and_, col, false, func, or_, select
+from sqlmodel import and_, col, false, or_, select
 from sqlmodel.sql.expression import Select
 
 from rawan.account_deletion.service import build_deletion_status
@@ -25,6 +25,7 @@ from rawan.reports.models import Report
 from rawan.restaurants.service import find_own_restaurant
 from rawan.rides.models import Ride
 from rawan.runtime.paginator import Paginator
+from rawan.runtime.rows import count_rows
 from rawan.runtime.transaction import Transaction
 
 PARTIAL_PHONE_PATTERN = re.compile(rf"{PHONE_PREFIX_PATTERN}([0-9]*)")
@@ -63,10 +64,10 @@ async def load_user_detail(transaction: Transaction, user_id: UUID) -> AdminUser
         deletion_request=build_deletion_status(user).request,
         driver_status=None if driver is None else driver.status,
         restaurant=None if restaurant is None else UserRestaurantPublic.model_validate(restaurant),
-        ride_count=await _count_rows(transaction, col(Ride.customer_id) == user_id),
-        order_count=await _count_rows(transaction, col(Order.customer_id) == user_id),
-        listing_count=await _count_rows(transaction, is_own_listing),
-        report_count=await _count_rows(transaction, col(Report.reported_user_id) == user_id),
+        ride_count=await count_rows(transaction, col(Ride.customer_id) == user_id),
+        order_count=await count_rows(transaction, col(Order.customer_id) == user_id),
+        listing_count=await count_rows(transaction, is_own_listing),
+        report_count=await count_rows(transaction, col(Report.reported_user_id) == user_id),
     )
 
 
@@ -94,7 +95,3 @@ async def _find_suspension_reason(transaction: Transaction, user: User) -> str |
         .limit(1)
     )
     return result.first()
-
-
-async def _count_rows(transaction: Transaction, condition: ColumnElement[bool]) -> int:
-    return (await transaction.session.exec(select(func.count()).where(condition))).one()
