@@ -8,7 +8,7 @@ from sqlmodel import select
 from dev.gateways import FakePushGateway, InMemorySmsGateway
 from dev.seed.accounts import seed_logins
 from dev.seed.back_office import seed_admin_queues
-from dev.seed.drivers import seed_login_drivers, seed_sample_drivers
+from dev.seed.drivers import seed_fleet_drivers, seed_login_drivers, seed_sample_rides
 from dev.seed.listings import seed_sample_listings
 from dev.seed.restaurants import seed_login_restaurant, seed_sample_restaurants
 from dev.settings import DevSettings
@@ -32,6 +32,8 @@ async def seed_database(
                 return
             await seed_logins(transaction)
             await seed_login_drivers(transaction)
+            if sample_data:
+                await seed_fleet_drivers(transaction)
             await _seed_peshawar_data(transaction, sample_data, photo_directory)
     finally:
         await runtime.engine.dispose()
@@ -45,7 +47,7 @@ async def _seed_peshawar_data(
         async with transaction.session.begin_nested():
             await seed_login_restaurant(transaction, photo_directory)
             if sample_data:
-                await seed_sample_drivers(transaction)
+                await seed_sample_rides(transaction)
                 await seed_sample_restaurants(transaction, photo_directory)
                 await seed_sample_listings(transaction, photo_directory)
                 await seed_admin_queues(transaction, photo_directory)

@@ -47,12 +47,14 @@ async def seed_login_drivers(transaction: Transaction) -> None:
         await _create_approved_driver(transaction, login.phone, login.name, vehicle)
 
 
-async def seed_sample_drivers(transaction: Transaction) -> None:
+async def seed_fleet_drivers(transaction: Transaction) -> None:
     for member in FLEET:
         user = await _create_approved_driver(transaction, member.phone, member.name, member.vehicle)
         for rating in RATINGS:
             await add_driver_rating(transaction, user.id, rating)
 
+
+async def seed_sample_rides(transaction: Transaction) -> None:
     for index, (login, _) in enumerate(LOGIN_VEHICLES):
         user = await find_or_create_named_user(transaction, login.phone, login.name)
         for dropoff, age, rating in zip(DROPOFFS, RIDE_AGES, RATINGS, strict=True):
