@@ -5,10 +5,10 @@ import pytest
 
 from rawan.accounts.errors import SmsUnavailableError
 from tests.support.admin import DELETION_PATH, delete_account, post_completion, request_deletion
-from tests.support.drivers import get_assignment
+from tests.support.drivers import get_assignment, put_availability
 from tests.support.orders import post_order
 from tests.support.responses import get_error_code, get_items, get_json
-from tests.support.restaurants import get_own_restaurant
+from tests.support.restaurants import get_own_restaurant, put_open_state
 from tests.support.rides import (
     build_booking,
     list_notification_titles,
@@ -34,6 +34,18 @@ async def test_request_blocks_booking(customer):
     await request_deletion(customer)
 
     assert get_error_code(await post_booking(customer)) == "deletion_pending"
+
+
+async def test_request_blocks_going_online(driver):
+    await request_deletion(driver)
+
+    assert get_error_code(await put_availability(driver, online=True)) == "deletion_pending"
+
+
+async def test_request_blocks_opening_the_restaurant(vendor):
+    await request_deletion(vendor)
+
+    assert get_error_code(await put_open_state(vendor, True)) == "deletion_pending"
 
 
 async def test_request_sets_the_driver_offline_and_withdraws_the_offer(driver, create_ride):

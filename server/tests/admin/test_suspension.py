@@ -23,6 +23,14 @@ async def test_session_stays_revoked_after_reinstatement(admin, customer):
     assert get_error_code(await customer.get("/users/me")) == "unauthorized"
 
 
+async def test_suspended_user_cannot_sign_in(admin, customer, anonymous, sms_gateway):
+    await suspend_user(admin, customer)
+    await anonymous.post("/auth/code", json={"phone": customer.phone})
+    body = {"phone": customer.phone, "code": sms_gateway.find_last_code(customer.phone)}
+
+    assert get_error_code(await anonymous.post("/auth/verify", json=body)) == "account_suspended"
+
+
 async def test_sockets_are_closed(admin, customer, connect_socket):
     socket = await connect_socket(customer.token)
     reasons = []

@@ -11,6 +11,12 @@ async def list_failed_checks(client):
     return [name for name, has_passed in response.json().items() if not has_passed]
 
 
+async def test_health_runs_no_query(anonymous, sql_statements):
+    (await anonymous.get("/health")).raise_for_status()
+
+    assert sql_statements == []
+
+
 async def test_ready_when_every_check_passes(anonymous):
     response = await anonymous.get("/health/ready")
 
