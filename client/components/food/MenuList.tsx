@@ -2,6 +2,7 @@ import { FlashList, type ListRenderItem } from "@shopify/flash-list";
 import { type ReactElement, useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { MenuItemPublic, RestaurantPublic } from "@/api/generated";
 import { CategoryChips } from "@/components/food/CategoryChips";
@@ -10,6 +11,7 @@ import { MenuItemRow } from "@/components/food/MenuItemRow";
 import { AppText } from "@/components/ui/AppText";
 import { Divider } from "@/components/ui/Divider";
 import { Column } from "@/components/ui/Layout";
+import { LightStatusBar } from "@/components/ui/LightStatusBar";
 import { OfflineBanner } from "@/components/ui/OfflineBanner";
 import { BackButton, StackHeader } from "@/components/ui/ScreenHeader";
 import { StateView } from "@/components/ui/StateView";
@@ -17,7 +19,7 @@ import { spacing } from "@/constants/theme";
 import { useCategoryScroll } from "@/hooks/food/useCategoryScroll";
 import { useRefreshControl } from "@/hooks/useRefreshControl";
 import { createThemedStyles } from "@/hooks/useTheme";
-import { buildMenuRows, isCategoryRow, type MenuRow } from "@/lib/menuRows";
+import { buildMenuRows, getMenuRowKey, getMenuRowType, isCategoryRow, type MenuRow } from "@/lib/menuRows";
 
 interface MenuListProps {
   restaurant: RestaurantPublic;
@@ -31,7 +33,8 @@ export function MenuList({ restaurant, items, onRefresh }: MenuListProps): React
   const refreshControl = useRefreshControl(onRefresh);
   const rows = useMemo(() => buildMenuRows(items), [items]);
   const [pinnedHeight, setPinnedHeight] = useState(0);
-  const { listRef, selectedIndex, isPinned, scrollToCategory, handleScroll } = useCategoryScroll(
+  const statusBarPadding = { paddingTop: useSafeAreaInsets().top };
+  const { listRef, selectedIndex, isPinned, scrollToCategory, scrollHandlers } = useCategoryScroll(
     rows,
     pinnedHeight,
   );
@@ -59,7 +62,8 @@ export function MenuList({ restaurant, items, onRefresh }: MenuListProps): React
   return (
     <Column flex>
       {!isPinned && (
-        <View style={styles.backButton}>
+        <View style={[styles.backButton, statusBarPadding]}>
+<LightStatusBar />
           <BackButton isFloating />
         </View>
       )}
@@ -67,7 +71,7 @@ export function MenuList({ restaurant, items, onRefresh }: MenuListProps): React
       <View
         aria-hidden={!isPinned}
         onLayout={(event) => setPinnedHeight(event.nativeEvent.layout.height)}
-        style={[styles.pinnedBar, !isPinned && styles.hidden]}
+        style={[styles.pinnedBar, statusBarPadding, !isPinned && styles.hidden]}
       >
         <StackHeader title={restaurant.name} />
         <OfflineBanner />
@@ -79,9 +83,9 @@ export function MenuList({ restaurant, items, onRefresh }: MenuListProps): React
         testID="menu"
         data={rows}
         renderItem={renderRow}
-        keyExtractor={(row) => (isCategoryRow(row) ? row : row.id)}
-        getItemType={(row) => (isCategoryRow(row) ? "category" : "item")}
-        onScroll={handleScroll}
+        keyExtractor={getMenuRowKey}
+        getItemType={getMenuRowType}
+        {...scrollHandlers}
         refreshControl={refreshControl}
         contentContainerStyle={styles.content}
         ListHeaderComponent={
@@ -104,7 +108,7 @@ export function MenuList({ restaurant, items, onRefresh }: MenuListProps): React
 
 const useStyles = createThemedStyles((colors) => ({
   content: { paddingBottom: spacing.xxl },
-  category: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
+  category: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
   backButton: { position: "absolute", zIndex: 1, top: spacing.md, start: spacing.lg },
   pinnedBar: { position: "absolute", zIndex: 1, width: "100%", backgroundColor: colors.background },
   hidden: { zIndex: -1, opacity: 0, pointerEvents: "none" },

@@ -11,7 +11,7 @@ import { EditableCategoryRow, EditableItemRow } from "@/components/vendor/MenuEd
 import { spacing } from "@/constants/theme";
 import { useRefreshControl } from "@/hooks/useRefreshControl";
 import { useOwnMenu } from "@/hooks/vendor/useOwnMenu";
-import { buildMenuEditorRows } from "@/lib/menuEditor";
+import { buildMenuRows, filterMenuItems, getMenuRowKey, getMenuRowType, isCategoryRow } from "@/lib/menuRows";
 
 export function MenuEditor(): ReactElement {
   const { t } = useTranslation();
@@ -19,7 +19,7 @@ export function MenuEditor(): ReactElement {
   const refreshControl = useRefreshControl(menu.refetch);
   const [searchText, setSearchText] = useState("");
   const rows = useMemo(
-    () => buildMenuEditorRows(menu.data ?? [], searchText),
+    () => buildMenuRows(filterMenuItems(menu.data ?? [], searchText)),
     [menu.data, searchText],
   );
 
@@ -37,10 +37,10 @@ export function MenuEditor(): ReactElement {
       {rows.length > 0 ? (
         <FlashList
           data={rows}
-          keyExtractor={(row) => (typeof row === "string" ? row : row.id)}
-          getItemType={(row) => typeof row}
+          keyExtractor={getMenuRowKey}
+          getItemType={getMenuRowType}
           renderItem={({ item: row }) =>
-            typeof row === "string" ? (
+            isCategoryRow(row) ? (
               <EditableCategoryRow category={row} />
             ) : (
               <EditableItemRow item={row} />

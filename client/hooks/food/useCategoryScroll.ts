@@ -1,6 +1,6 @@
 import type { FlashListRef } from "@shopify/flash-list";
 import { type RefObject, useMemo, useRef, useState } from "react";
-import type { NativeScrollEvent, NativeSyntheticEvent } from "react-native";
+import type { NativeScrollEvent, NativeSyntheticEvent, ScrollViewProps } from "react-native";
 
 import { isCategoryRow, type MenuRow } from "@/lib/menuRows";
 
@@ -13,13 +13,13 @@ interface CategoryScroll {
   /** True once the list's header has scrolled under the pinned bar. */
   isPinned: boolean;
   scrollToCategory: (categoryIndex: number) => void;
-  handleScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
+  scrollHandlers: Pick<ScrollViewProps, "onScroll" | "onScrollBeginDrag">;
 }
 
 /** Links the selected category to the scroll position of a list under a bar of `pinnedHeight`. */
 export function useCategoryScroll(rows: MenuRow[], pinnedHeight: number): CategoryScroll {
   const listRef = useRef<FlashListRef<MenuRow>>(null);
-  const requestedIndexRef = useRef(-1);
+  const requestedIndexRef = useRef<number>(null);
   const [selectedIndex, setSelectedIndex] = useState(0);
   const [isPinned, setIsPinned] = useState(false);
   const headingRowIndexes = useMemo(
@@ -40,19 +40,25 @@ export function useCategoryScroll(rows: MenuRow[], pinnedHeight: number): Catego
     const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
     const offset = contentOffset.y + SCROLL_TOLERANCE;
     const visibleTop = offset + pinnedHeight - list.getFirstItemOffset();
-    const passedCount = headingRowIndexes.filter(
+    const scrolledHeadingCount = headingRowIndexes.filter(
       (rowIndex) => (list.getLayout(rowIndex)?.y ?? Infinity) <= visibleTop,
     ).length;
-    const topIndex = Math.max(0, passedCount - 1);
+    const topIndex = Math.max(0, scrolledHeadingCount - 1);
 
     // The last categories can be too short to reach the top of the list.
     const isAtEnd = contentOffset.y > 0 && offset + layoutMeasurement.height >= contentSize.height;
     const requestedIndex = requestedIndexRef.current;
-    const endIndex = requestedIndex >= topIndex ? requestedIndex : headingRowIndexes.length - 1;
+    const isRequestedVisible = requestedIndex !== null && requestedIndex >= topIndex;
+    const endIndex = isRequestedVisible ? requestedIndex : headingRowIndexes.length - 1;
 
     setIsPinned(visibleTop >= 0);
     setSelectedIndex(isAtEnd ? endIndex : topIndex);
   }
 
-  return { listRef, selectedIndex, isPinned, scrollToCategory, handleScroll };
+  function clearRequestedIndex(): void {
+    requestedIndexRef.current = null;
+  }
+
+  const scrollHandlers = { onScroll: handleScroll, onScrollBeginDrag: clearRequestedIndex };
+  return { listRef, selectedIndex, isPinned, scrollToCategory, scrollHandlers };
 }

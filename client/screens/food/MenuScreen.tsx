@@ -14,7 +14,7 @@ const SKELETON_ROW_COUNT = 4;
 
 export function MenuScreen({ route }: ScreenProps<"Menu">): ReactElement {
   const { restaurantId } = route.params;
-  const padding = useSafeAreaPadding();
+  const { paddingBottom } = useSafeAreaPadding();
   const restaurant = useRestaurant(restaurantId);
   const menu = useMenu(restaurantId);
 
@@ -33,7 +33,7 @@ export function MenuScreen({ route }: ScreenProps<"Menu">): ReactElement {
     );
   }
   return (
-    <Column key={restaurantId} flex style={padding}>
+    <Column key={restaurantId} flex style={{ paddingBottom }}>
       <MenuList restaurant={restaurant.data} items={menu.data} onRefresh={refetch} />
       <CartBar restaurantId={restaurantId} />
     </Column>

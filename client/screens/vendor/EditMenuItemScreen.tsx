@@ -13,7 +13,7 @@ import { SaveButton } from "@/components/vendor/SaveButton";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
 import { useOwnMenu, useSaveMenuItem } from "@/hooks/vendor/useOwnMenu";
-import { listCategories } from "@/lib/menuEditor";
+import { listCategories } from "@/lib/menuRows";
 import type { ScreenProps } from "@/navigation/types";
 import { showToast } from "@/stores/toast";
 
