@@ -1,12 +1,11 @@
 import type { Page } from "@playwright/test";
 
-import type { MenuItemPublic } from "@/api/generated";
+import type { OrderPublic } from "@/api/generated";
 import { clickButton, getButton, getVisibleText, test } from "@tests/support/browserFixtures";
 import { LOGIN_PHONES, type TestUser } from "@tests/support/devServer";
 
 import { captureClickResult, captureFallbackStates, captureScreen } from "./capture";
-
-const COURIER_POSITION = { lat: 34.0032, lng: 71.558 };
+import { assignCourier, LONG_ITEM_NAME, LONG_RESTAURANT_NAME, reportCourierLocation, setLongRestaurantValues, updateMenuItem } from "./foodRequests";
 
 async function openCheckout(page: Page, itemNames: string[]) {
   await clickButton(page, /Dera Kabab House/);
@@ -23,14 +22,6 @@ async function placeOrder(page: Page, vendor: TestUser) {
   await clickButton(page, /^Place order/);
   await getButton(page, "Cancel order").waitFor();
   return `/orders/${(await vendor.http.get("/orders/board")).data.items[0].id}`;
-}
-
-async function reportCourierLocation(courier: TestUser) {
-  const now = new Date();
-  await courier.http.post("/drivers/me/locations", {
-    samples: [{ ...COURIER_POSITION, accuracyM: 5, recordedAt: now }],
-    sentAt: now,
-  });
 }
 
 test.describe("with sample data", () => {
@@ -86,16 +77,8 @@ test("checkout", async ({ openApp, server }) => {
   await clickButton(page, "Save");
   await captureScreen(page, "food-checkout");
 
-  const items: MenuItemPublic[] = (await vendor.http.get("/restaurants/me/menu")).data.items;
-  const [chapliKabab, , seekhKabab] = items;
-  for (const item of [
-    { ...chapliKabab, price: 250 },
-    { ...seekhKabab, available: false },
-  ]) {
-    const { id, category, name, description, price, photoId, available } = item;
-    const body = { category, name, description, price, photoId, available };
-    await vendor.http.put(`/restaurants/me/menu/${id}`, body);
-  }
+  await updateMenuItem(vendor, "Chapli kabab", { price: 250 });
+  await updateMenuItem(vendor, "Seekh kabab", { available: false });
   await clickButton(page, /^Place order/);
   await getVisibleText(page, /minimum order/).waitFor();
   await captureScreen(page, "food-checkout-changes");
@@ -113,7 +96,6 @@ test("checkout", async ({ openApp, server }) => {
 
 test("tracking", async ({ openApp, server }) => {
   const vendor = await server.signIn(LOGIN_PHONES.vendor);
-  const courier = await server.signIn(LOGIN_PHONES.bikeDriver);
   const page = await openApp({ user: await server.createUser() });
   await openCheckout(page, ["Chapli kabab", "Chapli kabab", "Chicken tikka"]);
   await chooseAddress(page);
@@ -130,11 +112,7 @@ test("tracking", async ({ openApp, server }) => {
   await vendor.http.post(`${orderPath}/start-preparing`);
   await captureScreen(page, "food-tracking-preparing");
 
-  await courier.http.put("/drivers/me/availability", { online: true });
-  await reportCourierLocation(courier);
-  await vendor.http.post(`${orderPath}/ready`);
-  await server.runTasks();
-  await courier.http.post(`${orderPath}/accept-delivery`);
+  const courier = await assignCourier(server, vendor, orderPath);
   await courier.http.post(`${orderPath}/pick-up`);
   await reportCourierLocation(courier);
   await captureScreen(page, "food-tracking-on-the-way");
@@ -144,4 +122,65 @@ test("tracking", async ({ openApp, server }) => {
   await captureScreen(page, "food-receipt");
   await clickButton(page, "Back");
   await captureScreen(page, "food-tracking-delivered");
+});
+
+test("long names and large amounts", async ({ openApp, server }) => {
+  const vendor = await server.signIn(LOGIN_PHONES.vendor);
+  await setLongRestaurantValues(vendor);
+  const page = await openApp({ user: await server.createUser() });
+  await clickButton(page, "Food");
+  await captureScreen(page, "food-restaurants-long-values");
+  await clickButton(page, new RegExp(LONG_RESTAURANT_NAME));
+  await getButton(page, `Add ${LONG_ITEM_NAME}`).click({ clickCount: 12, delay: 100 });
+  await captureScreen(page, "food-menu-long-values");
+  await clickButton(page, /^View cart/);
+  await chooseAddress(page);
+  await captureScreen(page, "food-checkout-long-values");
+  const orderPath = await placeOrder(page, vendor);
+  await vendor.http.post(`${orderPath}/accept`, { preparationMin: 120 });
+  await vendor.http.post(`${orderPath}/self-deliver`);
+  await captureScreen(page, "food-tracking-long-values");
+  await clickButton(page, /Details/);
+  await captureScreen(page, "food-receipt-long-values");
+});
+
+test("no restaurants", async ({ openApp, server }) => {
+  const vendor = await server.signIn(LOGIN_PHONES.vendor);
+  const admin = await server.signIn(LOGIN_PHONES.admin);
+  const { restaurant } = (await vendor.http.get("/restaurants/me")).data;
+  await admin.http.post(`/admin/restaurants/${restaurant.id}/suspend`, { reason: "Hygiene" });
+  const page = await openApp({ user: await server.createUser() });
+  await clickButton(page, "Food");
+  await getVisibleText(page, "No restaurants here yet").waitFor();
+  await captureScreen(page, "food-restaurants-empty");
+});
+
+test("slow connection and overdue order", async ({ openApp, server }) => {
+  const vendor = await server.signIn(LOGIN_PHONES.vendor);
+  const page = await openApp({ user: await server.createUser() });
+  await page.getByRole("tab", { name: "Account" }).click();
+  await clickButton(page, "Settings");
+  await clickButton(page, /^Data saver/);
+  await clickButton(page, /^On/);
+  await page.reload();
+  await openCheckout(page, ["Chapli kabab"]);
+  await chooseAddress(page);
+  await page.route(/\/orders$/, (route) => route.abort(), { times: 1 });
+  await clickButton(page, /^Place order/);
+  await getVisibleText(page, /^We could not confirm/).waitFor();
+  await captureScreen(page, "food-checkout-unconfirmed");
+
+  const orderPath = await placeOrder(page, vendor);
+  const order: OrderPublic = (await vendor.http.post(`${orderPath}/accept`, {})).data;
+  await captureScreen(page, "food-tracking-data-saver");
+
+  // An order takes over 30 minutes to become overdue on the server, so the test supplies it.
+  const deadlines = { estimatedArrivalAt: order.createdAt, overdueAt: order.createdAt };
+  await page.route(`**${orderPath}`, (route) => route.fulfill({ json: { ...order, ...deadlines } }));
+  await clickButton(page, "Show map");
+  await page.context().setOffline(true);
+  await captureScreen(page, "food-tracking-offline");
+  await page.context().setOffline(false);
+  await getButton(page, "Close order").waitFor();
+  await captureScreen(page, "food-tracking-overdue");
 });

@@ -4,12 +4,11 @@ import type { Page } from "@playwright/test";
 
 import type { MenuItemPublic } from "@/api/generated";
 import { SADDAR } from "@tests/factories/places";
-import { buildDriverCard } from "@tests/factories/rides";
-import { buildVendorOrder } from "@tests/factories/vendors";
 import { clickButton, getButton, getVisibleText, test } from "@tests/support/browserFixtures";
 import { type DevServer, LOGIN_PHONES, type TestUser } from "@tests/support/devServer";
 
 import { captureClickResult, captureFallbackStates, captureScreen } from "./capture";
+import { assignCourier, setLongRestaurantValues } from "./foodRequests";
 
 const COVER_PHOTO_PATH = `${__dirname}/../../server/dev/seed/pictures/food/chapli-kebab.webp`;
 const SELF_DELIVERY_STEPS = ["accept", "self-deliver", "ready", "pick-up", "deliver"];
@@ -32,6 +31,10 @@ async function placeOrder(server: DevServer, vendor: TestUser, note = "") {
   const body = { ...cart, note, clientId: randomUUID(), expectedTotal: total, driverMayCall: true };
   const { id } = (await customer.http.post("/orders", body)).data;
   return { customer, path: `/orders/${id}` };
+}
+
+async function completeSelfDelivery(vendor: TestUser, orderPath: string) {
+  for (const step of SELF_DELIVERY_STEPS) await vendor.http.post(`${orderPath}/${step}`, {});
 }
 
 test("application", async ({ openApp, server }) => {
@@ -109,15 +112,31 @@ test("order board", async ({ openApp, server }) => {
 });
 
 test("order board with a courier", async ({ openApp, server }) => {
-  const page = await openApp({ user: await server.signIn(LOGIN_PHONES.vendor), mode: "vendor" });
+  const vendor = await server.signIn(LOGIN_PHONES.vendor);
+  const page = await openApp({ user: vendor, mode: "vendor" });
   await page.addInitScript(() => localStorage.removeItem("rawan:queryCache"));
   await captureFallbackStates(page, "vendor-board", /\/orders\/board/, () => page.reload());
 
-  const items = [buildVendorOrder({ status: "ready", courier: buildDriverCard() })];
-  await page.route(/\/orders\/board/, (route) => route.fulfill({ json: { items } }));
-  await page.reload();
+  const { path } = await placeOrder(server, vendor);
+  await vendor.http.post(`${path}/accept`, {});
+  await assignCourier(server, vendor, path);
   await clickTab(page, /Ready 1/);
+  await getButton(page, "Call the rider").waitFor();
   await captureScreen(page, "vendor-board-courier");
+});
+
+test("long names and large amounts", async ({ openApp, server }) => {
+  const vendor = await server.signIn(LOGIN_PHONES.vendor);
+  await setLongRestaurantValues(vendor);
+  const { path } = await placeOrder(server, vendor);
+  const page = await openApp({ user: vendor, mode: "vendor" });
+  await getButton(page, "Accept").waitFor();
+  await captureScreen(page, "vendor-board-long-values");
+  await clickTab(page, /Menu/);
+  await captureScreen(page, "vendor-menu-long-values");
+  await completeSelfDelivery(vendor, path);
+  await clickTab(page, /Restaurant/);
+  await captureScreen(page, "vendor-profile-long-values");
 });
 
 test("menu editor", async ({ openApp, server }) => {
@@ -146,8 +165,7 @@ test("restaurant profile", async ({ openApp, server }) => {
   const rejectedOrder = await placeOrder(server, vendor);
   await vendor.http.post(`${rejectedOrder.path}/reject`, { reason: "Closing soon" });
   const deliveredOrder = await placeOrder(server, vendor, "Less spicy, please");
-  for (const step of SELF_DELIVERY_STEPS)
-    await vendor.http.post(`${deliveredOrder.path}/${step}`, {});
+  await completeSelfDelivery(vendor, deliveredOrder.path);
 
   const page = await openApp({ user: vendor, mode: "vendor" });
   await captureFallbackStates(page, "vendor-history", /\/orders\/history/, () =>
