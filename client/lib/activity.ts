@@ -1,8 +1,17 @@
 import type { ActivityPublic, OrderPublic, RidePublic } from "@/api/generated";
 
+export const ORDER_STEPS = [
+  "placed",
+  "accepted",
+  "preparing",
+  "ready",
+  "on_the_way",
+  "delivered",
+] satisfies OrderPublic["status"][];
+
 const JOB_STEPS = {
   ride: ["requested", "accepted", "arriving", "in_progress", "completed"],
-  order: ["placed", "accepted", "preparing", "ready", "on_the_way", "delivered"],
+  order: ORDER_STEPS,
 } satisfies Record<ActivityPublic["type"], ActivityPublic["status"][]>;
 
 export function getJobProgress(

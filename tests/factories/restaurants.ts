@@ -24,7 +24,7 @@ export function buildRestaurantCard(
 }
 
 export function buildRestaurant(overrides: Partial<RestaurantPublic> = {}): RestaurantPublic {
-  return { ...SUMMARY, ...DETAILS, ...PROXIMITY, ...overrides };
+  return { ...SUMMARY, ...DETAILS, ...PROXIMITY, thumbnailUrl: null, ...overrides };
 }
 
 export function buildOwnRestaurant(

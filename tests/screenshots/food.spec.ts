@@ -5,7 +5,14 @@ import { clickButton, getButton, getVisibleText, test } from "@tests/support/bro
 import { LOGIN_PHONES, type TestUser } from "@tests/support/devServer";
 
 import { captureClickResult, captureFallbackStates, captureScreen } from "./capture";
-import { assignCourier, LONG_ITEM_NAME, LONG_RESTAURANT_NAME, reportCourierLocation, setLongRestaurantValues, updateMenuItem } from "./foodRequests";
+import {
+  assignCourier,
+  LONG_ITEM_NAME,
+  LONG_RESTAURANT_NAME,
+  reportCourierLocation,
+  setLongRestaurantValues,
+  updateMenuItem,
+} from "./foodRequests";
 
 async function openCheckout(page: Page, itemNames: string[]) {
   await clickButton(page, /Dera Kabab House/);
@@ -176,7 +183,9 @@ test("slow connection and overdue order", async ({ openApp, server }) => {
 
   // An order takes over 30 minutes to become overdue on the server, so the test supplies it.
   const deadlines = { estimatedArrivalAt: order.createdAt, overdueAt: order.createdAt };
-  await page.route(`**${orderPath}`, (route) => route.fulfill({ json: { ...order, ...deadlines } }));
+  await page.route(`**${orderPath}`, (route) =>
+    route.fulfill({ json: { ...order, ...deadlines } }),
+  );
   await clickButton(page, "Show map");
   await page.context().setOffline(true);
   await captureScreen(page, "food-tracking-offline");

@@ -38,9 +38,16 @@ export function MenuHeader({ restaurant }: { restaurant: RestaurantPublic }): Re
 
   return (
     <View>
-      <Photo url={coverUrl} placeholder="food" style={[styles.cover, { height: statusBarHeight + coverHeight }]}>
-<LinearGradient colors={[colors.scrim, "transparent"]} style={[styles.statusBarScrim, { height: 2 * statusBarHeight }]} />
-</Photo>
+      <Photo
+        url={coverUrl}
+        placeholder="food"
+        style={[styles.cover, { height: statusBarHeight + coverHeight }]}
+      >
+        <LinearGradient
+          colors={[colors.scrim, "transparent"]}
+          style={[styles.statusBarScrim, { height: 2 * statusBarHeight }]}
+        />
+      </Photo>
       <Column gap="xs" style={styles.panel}>
         <OfflineBanner />
         <Row>

@@ -19,7 +19,13 @@ import { spacing } from "@/constants/theme";
 import { useCategoryScroll } from "@/hooks/food/useCategoryScroll";
 import { useRefreshControl } from "@/hooks/useRefreshControl";
 import { createThemedStyles } from "@/hooks/useTheme";
-import { buildMenuRows, getMenuRowKey, getMenuRowType, isCategoryRow, type MenuRow } from "@/lib/menuRows";
+import {
+  buildMenuRows,
+  getMenuRowKey,
+  getMenuRowType,
+  isCategoryRow,
+  type MenuRow,
+} from "@/lib/menuRows";
 
 interface MenuListProps {
   restaurant: RestaurantPublic;
@@ -63,7 +69,7 @@ export function MenuList({ restaurant, items, onRefresh }: MenuListProps): React
     <Column flex>
       {!isPinned && (
         <View style={[styles.backButton, statusBarPadding]}>
-<LightStatusBar />
+          <LightStatusBar />
           <BackButton isFloating />
         </View>
       )}

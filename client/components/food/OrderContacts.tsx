@@ -4,13 +4,12 @@ import { StyleSheet } from "react-native";
 
 import type { OrderPublic } from "@/api/generated";
 import { JobChatButton } from "@/components/chat/JobChatButton";
+import { CallButton } from "@/components/jobs/CallButton";
 import { DriverCard } from "@/components/jobs/DriverCard";
 import { AppText } from "@/components/ui/AppText";
-import { IconButton } from "@/components/ui/IconButton";
 import { Column, Row } from "@/components/ui/Layout";
 import { Photo } from "@/components/ui/Photo";
 import { radii } from "@/constants/theme";
-import { useLinks } from "@/hooks/useLinks";
 
 export function RestaurantContact({ order }: { order: OrderPublic }): ReactElement {
   const { t } = useTranslation();
@@ -27,7 +26,10 @@ export function RestaurantContact({ order }: { order: OrderPublic }): ReactEleme
           {isDelivering ? t("food.tracking.vendorDelivers") : location.label}
         </AppText>
       </Column>
-      <CallButton label={t("food.tracking.callRestaurant")} phone={phone} />
+      <Row gap="sm">
+        <CallButton label={t("food.tracking.callRestaurant")} phone={phone} />
+        {isDelivering && <JobChatButton subject={{ type: "order", id: order.id }} variant="icon" />}
+      </Row>
     </Row>
   );
 }
@@ -45,20 +47,6 @@ export function CourierContact({ order }: { order: OrderPublic }): ReactElement 
         </Row>
       }
     />
-  );
-}
-
-function CallButton({
-  label,
-  phone,
-}: {
-  label: string;
-  phone: string | null;
-}): ReactElement | null {
-  const { openDialer } = useLinks();
-  if (!phone) return null;
-  return (
-    <IconButton icon="call" variant="tinted" label={label} onPress={() => openDialer(phone)} />
   );
 }
 

@@ -16,17 +16,17 @@ export function OrderStatusHeader({ order }: { order: OrderPublic }): ReactEleme
   const { formatTime, joinParts } = useFormatter();
   const courierLocation = useDriverLocation(order);
   const deadline = order.estimatedArrivalAt ?? order.expiresAt ?? order.createdAt;
-  const secondsLeft = useSecondsUntil(deadline);
+  const remainingSeconds = useSecondsUntil(deadline);
   // Before pickup, the courier's `etaMin` is the time to the restaurant.
   const liveMinutes = order.status === "on_the_way" ? courierLocation?.etaMin : undefined;
-  const minutes = liveMinutes ?? Math.ceil(secondsLeft / 60);
+  const minutes = liveMinutes ?? Math.ceil(remainingSeconds / 60);
 
   function describeTiming(): string {
     if (order.status === "placed") {
-      return t("food.tracking.answerWithin", { countdown: formatCountdown(secondsLeft) });
+      return t("food.tracking.answerWithin", { countdown: formatCountdown(remainingSeconds) });
     }
     if (liveMinutes !== undefined) return order.restaurant.name;
-    if (secondsLeft === 0) return t("food.tracking.late");
+    if (remainingSeconds === 0) return t("food.tracking.late");
     return t("food.tracking.arrivesBy", { time: formatTime(deadline) });
   }
 

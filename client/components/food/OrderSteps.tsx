@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { type StyleProp, View, type ViewStyle } from "react-native";
 
 import type { OrderStatus } from "@/api/generated";
 import { AppText } from "@/components/ui/AppText";
@@ -9,27 +9,34 @@ import { Icon } from "@/components/ui/Icon";
 import { Column, Row } from "@/components/ui/Layout";
 import { spacing } from "@/constants/theme";
 import { createThemedStyles } from "@/hooks/useTheme";
+import { ORDER_STEPS } from "@/lib/activity";
 
-const STEPS = [
-  { status: "placed", icon: "receipt" },
-  { status: "accepted", icon: "thumbs-up" },
-  { status: "preparing", icon: "flame" },
-  { status: "ready", icon: "bag-check" },
-  { status: "on_the_way", icon: "bicycle" },
-  { status: "delivered", icon: "home" },
-] as const;
+const STEP_ICONS = {
+  placed: "receipt",
+  accepted: "thumbs-up",
+  preparing: "flame",
+  ready: "bag-check",
+  on_the_way: "bicycle",
+  delivered: "home",
+} as const;
 
 export function OrderSteps({ status }: { status: OrderStatus }): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
-  const currentIndex = STEPS.findIndex((step) => step.status === status);
-  const currentStep = STEPS[currentIndex];
+  const currentIndex = ORDER_STEPS.findIndex((step) => step === status);
+  const currentStep = ORDER_STEPS[currentIndex];
   if (!currentStep) return null;
+
+  /** Returns the style of the line that leads to the step at `index`. */
+  function getLineStyle(index: number): StyleProp<ViewStyle> {
+    if (index === 0 || index === ORDER_STEPS.length) return styles.line;
+    return [styles.line, index <= currentIndex ? styles.completed : styles.pending];
+  }
 
   const label = t("food.tracking.step", {
     number: currentIndex + 1,
-    total: STEPS.length,
-    name: t(`food.steps.${currentStep.status}`),
+    total: ORDER_STEPS.length,
+    name: t(`food.steps.${currentStep}`),
   });
   return (
     <Row
@@ -40,34 +47,27 @@ export function OrderSteps({ status }: { status: OrderStatus }): ReactElement | 
       align="flex-start"
       style={styles.bar}
     >
-      {STEPS.map((step, index) => {
+      {ORDER_STEPS.map((step, index) => {
         const isCurrent = index === currentIndex;
-        const isReached = index <= currentIndex;
+        const isPending = index > currentIndex;
         return (
-          <Column key={step.status} flex gap="sm">
+          <Column key={step} flex gap="sm">
             <Row gap="none">
-              <View
-                style={[styles.line, index > 0 && (isReached ? styles.done : styles.pending)]}
-              />
+              <View style={getLineStyle(index)} />
               <Circle
                 size={28}
-                color={isReached ? "primary" : "border"}
+                color={isPending ? "border" : "primary"}
                 style={isCurrent && styles.current}
               >
                 <Icon
-                  name={index < currentIndex ? "checkmark" : step.icon}
+                  name={index < currentIndex ? "checkmark" : STEP_ICONS[step]}
                   size={15}
-                  color={isReached ? "onPrimary" : "control"}
+                  color={isPending ? "control" : "onPrimary"}
                 />
               </Circle>
-              <View
-                style={[
-                  styles.line,
-                  index < STEPS.length - 1 && (index < currentIndex ? styles.done : styles.pending),
-                ]}
-              />
+              <View style={getLineStyle(index + 1)} />
             </Row>
-            {/* Six labels leave no room to scale; the screen's title repeats the status. */}
+            {/* Six scaled labels would overflow the row; the screen's title repeats the status. */}
             <AppText
               variant={isCurrent ? "captionLabel" : "caption"}
               color={isCurrent ? "text" : "textSecondary"}
@@ -75,7 +75,7 @@ export function OrderSteps({ status }: { status: OrderStatus }): ReactElement | 
               allowFontScaling={false}
               style={styles.label}
             >
-              {t(`food.steps.${step.status}`)}
+              {t(`food.steps.${step}`)}
             </AppText>
           </Column>
         );
@@ -87,7 +87,7 @@ export function OrderSteps({ status }: { status: OrderStatus }): ReactElement | 
 const useStyles = createThemedStyles((colors) => ({
   bar: { marginHorizontal: -spacing.md, paddingTop: spacing.xs },
   line: { flex: 1, height: 3 },
-  done: { backgroundColor: colors.primary },
+  completed: { backgroundColor: colors.primary },
   pending: { backgroundColor: colors.border },
   current: { zIndex: 1, boxShadow: `0 0 0 4px ${colors.primaryTint}` },
   label: { fontSize: 11 },

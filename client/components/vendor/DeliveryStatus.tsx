@@ -3,11 +3,11 @@ import { useTranslation } from "react-i18next";
 
 import type { OrderPublic, Place } from "@/api/generated";
 import { JobChatButton } from "@/components/chat/JobChatButton";
+import { CallButton } from "@/components/jobs/CallButton";
 import { DriverCard } from "@/components/jobs/DriverCard";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Divider } from "@/components/ui/Divider";
-import { IconButton } from "@/components/ui/IconButton";
 import { Column, Row } from "@/components/ui/Layout";
 import { ListRow } from "@/components/ui/ListRow";
 import { Notice } from "@/components/ui/Notice";
@@ -90,18 +90,4 @@ function CourierSearchNotice({ searchAt, expiresAt }: CourierSearchNoticeProps):
   }
 
   return <Notice tone="neutral" icon="bicycle" message={getMessage()} />;
-}
-
-function CallButton({
-  label,
-  phone,
-}: {
-  label: string;
-  phone: string | null;
-}): ReactElement | null {
-  const { openDialer } = useLinks();
-  if (!phone) return null;
-  return (
-    <IconButton variant="tinted" icon="call" label={label} onPress={() => openDialer(phone)} />
-  );
 }

@@ -11,7 +11,13 @@ import { EditableCategoryRow, EditableItemRow } from "@/components/vendor/MenuEd
 import { spacing } from "@/constants/theme";
 import { useRefreshControl } from "@/hooks/useRefreshControl";
 import { useOwnMenu } from "@/hooks/vendor/useOwnMenu";
-import { buildMenuRows, filterMenuItems, getMenuRowKey, getMenuRowType, isCategoryRow } from "@/lib/menuRows";
+import {
+  buildMenuRows,
+  filterMenuItems,
+  getMenuRowKey,
+  getMenuRowType,
+  isCategoryRow,
+} from "@/lib/menuRows";
 
 export function MenuEditor(): ReactElement {
   const { t } = useTranslation();

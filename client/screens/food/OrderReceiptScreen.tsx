@@ -26,7 +26,11 @@ export function OrderReceiptScreen({ route }: ScreenProps<"OrderReceipt">): Reac
   useOnScreenTarget("order", route.params.orderId);
   return (
     <ScrollScreen
-      header={<StackHeader title={t("food.receipt.title")} />}
+      header={
+        <StackHeader
+          title={t(order?.endedAt === null ? "food.tracking.title" : "food.receipt.title")}
+        />
+      }
       footer={
         order?.endedAt && (
           <Button

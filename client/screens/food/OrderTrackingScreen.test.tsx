@@ -122,6 +122,20 @@ it.each([
   expect(device.services.links.openDialer).toHaveBeenCalledWith(expectedPhone);
 });
 
+it("hides the call button of an erased restaurant", async () => {
+  const restaurant = { ...buildOrder().restaurant, phone: "" };
+
+  await openOrder({ status: "delivered", endedAt: PAST_TIME, restaurant }, "OrderReceipt");
+
+  expect(screen.queryByRole("button", { name: "Call the restaurant" })).toBeNull();
+});
+
+it("has a chat button if the restaurant delivers", async () => {
+  await openOrder({ status: "on_the_way", isVendorDelivery: true });
+
+  expect(screen.getByRole("button", { name: "Chat" })).toBeVisible();
+});
+
 it("replaces the map with the stops on 2G", async () => {
   device.setNetworkState({ is2g: true });
 

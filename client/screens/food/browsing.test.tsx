@@ -6,6 +6,8 @@ import { signOut, startSession } from "@/api/session";
 import { MAX_LINE_COUNT, MAX_QUANTITY } from "@/lib/cart";
 import { addCartItem, setCartQuantity } from "@/stores/cart";
 import { buildMenuItem, buildRestaurant, buildRestaurantCard } from "@tests/factories/restaurants";
+import type { FakeApi } from "@tests/support/FakeApi";
+import type { FakeDevice } from "@tests/support/FakeDevice";
 import { arrangeFoodCustomer, fillCart, KABAB, setMenu } from "@tests/support/foodApi";
 import { fillField, pressButton } from "@tests/support/interactions";
 import { openScreen, renderApp, restartApp } from "@tests/support/renderApp";
@@ -38,26 +40,27 @@ const LARGE_MENU = Array.from({ length: 300 }, (_, index) =>
 const OTHER_RESTAURANT = buildRestaurant({ id: "restaurant-2", name: "Mandi Karahi" });
 const OTHER_ITEM = buildMenuItem({ id: "karahi", price: 950 });
 
-let arrangement: ReturnType<typeof arrangeFoodCustomer>;
+let api: FakeApi;
+let device: FakeDevice;
 
 beforeEach(() => {
-  arrangement = arrangeFoodCustomer();
+  ({ api, device } = arrangeFoodCustomer());
 });
 
 async function openRestaurants() {
-  await renderApp(arrangement.device);
+  await renderApp(device);
   await openScreen("Restaurants");
 }
 
 async function openMenu() {
-  await renderApp(arrangement.device);
+  await renderApp(device);
   await openScreen("Menu", { restaurantId: "restaurant-1" });
   await screen.findByRole("heading", { name: "Dera Kabab House" });
 }
 
 describe("restaurants", () => {
   it("suggests on Home only the restaurants that are open and in range", async () => {
-    arrangement.api.setResponse("GET /restaurants", {
+    api.setResponse("GET /restaurants", {
       items: [
         buildRestaurantCard({ name: "Open Grill" }),
         buildRestaurantCard({ id: "closed", name: "Closed Grill", isOpen: false }),
@@ -65,7 +68,7 @@ describe("restaurants", () => {
       ],
     });
 
-    await renderApp(arrangement.device);
+    await renderApp(device);
 
     expect(await screen.findByText(/Grill$/)).toHaveTextContent("Open Grill");
   });
@@ -77,7 +80,7 @@ describe("restaurants", () => {
     await pressButton("Open now");
 
     await waitFor(() =>
-      expect(arrangement.api.listRequests("GET /restaurants").at(-1)?.query).toMatchObject({
+      expect(api.listRequests("GET /restaurants").at(-1)?.query).toMatchObject({
         sort: "lowest_fee",
         openOnly: "true",
       }),
@@ -85,7 +88,7 @@ describe("restaurants", () => {
   });
 
   it("shows the empty state when there is no restaurant", async () => {
-    arrangement.api.setResponse("GET /restaurants", { items: [] });
+    api.setResponse("GET /restaurants", { items: [] });
 
     await openRestaurants();
 
@@ -93,7 +96,7 @@ describe("restaurants", () => {
   });
 
   it("shows the no-results state when a search matches nothing", async () => {
-    arrangement.api.setResponse("GET /restaurants", { items: [] });
+    api.setResponse("GET /restaurants", { items: [] });
     await openRestaurants();
 
     await fillField("Search restaurants or dishes", "sushi");
@@ -106,8 +109,8 @@ describe("restaurants", () => {
     await waitFor(async () =>
       expect(await AsyncStorage.getItem("rawan:queryCache")).toContain(KABAB.name),
     );
-    arrangement.device.setNetworkState({ isConnected: false });
-    await restartApp(arrangement.device);
+    device.setNetworkState({ isConnected: false });
+    await restartApp(device);
 
     await pressButton("Food");
     await pressButton(/Dera Kabab House/);
@@ -118,7 +121,7 @@ describe("restaurants", () => {
 
 describe("menu", () => {
   it("has no stepper for a sold-out item", async () => {
-    setMenu(arrangement.api, [{ ...KABAB, available: false }]);
+    setMenu(api, [{ ...KABAB, available: false }]);
 
     await openMenu();
 
@@ -128,7 +131,7 @@ describe("menu", () => {
 
   it("has no steppers while the restaurant is closed", async () => {
     const restaurant = buildRestaurant({ isOpen: false });
-    arrangement.api.setResponse("GET /restaurants/restaurant-1", restaurant);
+    api.setResponse("GET /restaurants/restaurant-1", restaurant);
 
     await openMenu();
 
@@ -137,7 +140,7 @@ describe("menu", () => {
   });
 
   it("selects the chip of the category that the list has scrolled to", async () => {
-    setMenu(arrangement.api, LARGE_MENU);
+    setMenu(api, LARGE_MENU);
     await openMenu();
 
     // Every mocked row is 100 high, so the second category starts at 1,100.
@@ -153,7 +156,7 @@ describe("menu", () => {
   });
 
   it("mounts only the rows near the viewport of a 300-item menu", async () => {
-    setMenu(arrangement.api, LARGE_MENU);
+    setMenu(api, LARGE_MENU);
 
     await openMenu();
 
@@ -161,7 +164,7 @@ describe("menu", () => {
   });
 
   it("re-renders one row and the cart bar when the cart changes", async () => {
-    setMenu(arrangement.api, LARGE_MENU.slice(0, 5));
+    setMenu(api, LARGE_MENU.slice(0, 5));
     await openMenu();
     await pressButton("Add Dish 0");
     mockRecordRender.mockClear();
@@ -221,18 +224,17 @@ describe("cart", () => {
     expect(await screen.findByText("One order can hold 50 different items.")).toBeOnTheScreen();
   });
 
-  it("survives a restart", async () => {
+  it("persists across a restart", async () => {
     await openMenu();
     await pressButton("Add Naan");
 
-    await restartApp(arrangement.device);
+    await restartApp(device);
 
     await openScreen("Restaurants");
     expect(await screen.findByRole("button", { name: "Cart (1)" })).toBeVisible();
   });
 
   it("is empty for the next user of the phone", async () => {
-    const { device } = arrangement;
     await openMenu();
     await pressButton("Add Naan");
 
