@@ -12,7 +12,7 @@ import {
   selfDeliverOrder,
   startPreparingOrder,
 } from "@/api/generated";
-import { invalidateTags } from "@/api/queryClient";
+import { INLINE_ERROR_OPTIONS, invalidateTags } from "@/api/queryClient";
 import { confirmAction } from "@/components/ui/sheets/confirmAction";
 import { promptForText } from "@/components/ui/sheets/promptForText";
 import { choosePreparationTime } from "@/components/vendor/choosePreparationTime";
@@ -33,6 +33,8 @@ const DELIVERY_REASONS = ["customerAbsent", "wrongAddress", "breakdown"] as cons
 
 export type OrderStep = "accept" | keyof typeof STEP_REQUESTS;
 
+type EndAction = keyof typeof END_REQUESTS;
+
 interface StepVariables {
   step: OrderStep;
   preparationMin?: number;
@@ -43,7 +45,7 @@ interface OrderActions {
   /** Asks for the input or confirmation that `step` needs, then sends it. */
   runStep: (step: OrderStep) => Promise<void>;
   /** Asks for a reason, then ends the order. */
-  endOrder: (action: keyof typeof END_REQUESTS) => Promise<boolean>;
+  endOrder: (action: EndAction) => Promise<boolean>;
 }
 
 export function useOrderActions(
@@ -61,14 +63,21 @@ export function useOrderActions(
     onUpdated(data);
   }
 
-  const mutation = useMutation({
+  const stepMutation = useMutation({
     mutationFn: ({ step, preparationMin }: StepVariables) =>
       step === "accept"
         ? acceptOrder({ path, body: { preparationMin } })
         : STEP_REQUESTS[step]({ path }),
     onSuccess: handleResponse,
-    // The usual cause is a change to the order that the board has missed.
-    onError: () => void invalidateTags("orders"),
+    onError: refetchOrders,
+  });
+
+  const endMutation = useMutation({
+    ...INLINE_ERROR_OPTIONS,
+    mutationFn: ({ action, reason }: { action: EndAction; reason: string }) =>
+      END_REQUESTS[action]({ path, body: { reason } }),
+    onSuccess: handleResponse,
+    onError: refetchOrders,
   });
 
   async function confirmStep(step: OrderStep): Promise<boolean> {
@@ -85,13 +94,13 @@ export function useOrderActions(
   async function runStep(step: OrderStep): Promise<void> {
     if (step === "accept") {
       const preparationMin = await choosePreparationTime();
-      if (preparationMin) mutation.mutate({ step, preparationMin });
+      if (preparationMin) stepMutation.mutate({ step, preparationMin });
     } else if (await confirmStep(step)) {
-      mutation.mutate({ step });
+      stepMutation.mutate({ step });
     }
   }
 
-  function endOrder(action: keyof typeof END_REQUESTS): Promise<boolean> {
+  function endOrder(action: EndAction): Promise<boolean> {
     const reasons = order.status === "on_the_way" ? DELIVERY_REASONS : KITCHEN_REASONS;
     return promptForText({
       title: t(`vendor.${action}.title`, { number: order.number }),
@@ -100,14 +109,18 @@ export function useOrderActions(
       suggestions: reasons.map((reason) => t(`vendor.reasons.${reason}`)),
       submitLabel: t(`vendor.${action}.confirm`),
       variant: "danger",
-      onSubmit: async (reason) =>
-        handleResponse(await END_REQUESTS[action]({ path, body: { reason } })),
+      onSubmit: (reason) => endMutation.mutateAsync({ action, reason }),
     });
   }
 
   return {
-    pendingStep: mutation.isPending ? mutation.variables.step : undefined,
+    pendingStep: stepMutation.isPending ? stepMutation.variables.step : undefined,
     runStep,
     endOrder,
   };
+}
+
+/** A request usually fails because the cached order is stale. */
+function refetchOrders(): void {
+  void invalidateTags("orders");
 }

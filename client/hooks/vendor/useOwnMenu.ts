@@ -4,7 +4,7 @@ import {
   useQuery,
   type UseQueryResult,
 } from "@tanstack/react-query";
-import { useState } from "react";
+import { useRef, useState } from "react";
 
 import {
   createMenuItem,
@@ -33,13 +33,15 @@ export function useOwnMenu(): UseQueryResult<MenuItemPublic[]> {
 /** Returns a function that updates the item `itemId`, or creates one. */
 export function useSaveMenuItem(itemId?: string): (body: MenuItemUpdate) => Promise<void> {
   const [clientId] = useState(createClientId);
+  const attemptCountRef = useRef(0);
   return async (body) => {
-    if (itemId) {
-      updateCachedItem((await updateMenuItem({ path: { item_id: itemId }, body })).data);
-    } else {
-      const { data: created } = await createMenuItem({ body: { ...body, clientId } });
-      updateCachedMenu((items) => [...items.filter((item) => item.id !== created.id), created]);
-    }
+    if (itemId) return updateItem(itemId, body);
+
+    attemptCountRef.current += 1;
+    const { data: created } = await createMenuItem({ body: { ...body, clientId } });
+    updateCachedMenu((items) => [...items.filter((item) => item.id !== created.id), created]);
+    // A repeated clientId returns the item of an earlier attempt, without the edits made since.
+    if (attemptCountRef.current > 1) await updateItem(created.id, body);
   };
 }
 
@@ -73,6 +75,10 @@ export function useSetItemAvailability(): UseMutationResult<unknown, Error, Avai
 export async function renameCategory(category: string, newName: string): Promise<void> {
   const { data: menu } = await renameMenuCategory({ body: { category, newName } });
   updateCachedMenu(() => menu.items);
+}
+
+async function updateItem(itemId: string, body: MenuItemUpdate): Promise<void> {
+  updateCachedItem((await updateMenuItem({ path: { item_id: itemId }, body })).data);
 }
 
 function updateCachedItem(changes: MenuItemPublic | AvailabilityChange): void {

@@ -9,14 +9,15 @@ import { storeVendorOrder, useOrderBoard } from "@/hooks/vendor/useVendorOrders"
 export function useVendorSession(): void {
   const isVendor = useProfile().roles.includes("vendor");
   const isOpen = useOwnRestaurant({ enabled: isVendor }).data?.isOpen ?? false;
-  const polling = {
+  const hasActiveOrders = Boolean(useOrderBoard({ enabled: false }).data?.length);
+  const pollingOptions = {
     enabled: isVendor,
-    refetchInterval: isOpen && ACTIVE_JOB_REFETCH_INTERVAL_MS,
+    refetchInterval: (isOpen || hasActiveOrders) && ACTIVE_JOB_REFETCH_INTERVAL_MS,
   } as const;
 
-  useOrderBoard(polling);
+  useOrderBoard(pollingOptions);
   // The server closes a restaurant that misses orders, which is likeliest while events are lost.
-  useOwnRestaurant(polling);
+  useOwnRestaurant(pollingOptions);
   useSocketEvent("restaurant:update", storeOwnRestaurant);
   useSocketEvent("order:update", (order) => {
     if (order.viewerRoles.includes("vendor")) storeVendorOrder(order);

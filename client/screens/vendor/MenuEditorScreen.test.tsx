@@ -1,6 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { buildMenuItem } from "@tests/factories/restaurants";
+import type { FakeApi } from "@tests/support/FakeApi";
 import { fillField, pressButton, pressControl } from "@tests/support/interactions";
 import { getCurrentRoute } from "@tests/support/renderApp";
 import { renderVendorApp } from "@tests/support/vendorApp";
@@ -9,6 +10,7 @@ const KABAB = buildMenuItem();
 const NAAN = buildMenuItem({ id: "item-2", category: "Bread", name: "Naan", price: 30 });
 const TIKKA = buildMenuItem({ id: "item-3", name: "Namkeen tikka", price: 1400 });
 const CREATE_ROUTE = "POST /restaurants/me/menu";
+const UPDATE_TIKKA_ROUTE = "PUT /restaurants/me/menu/item-3";
 const AVAILABILITY_ROUTE = "PUT /restaurants/me/menu/item-1/availability";
 
 async function openMenu(menu = [KABAB, NAAN]) {
@@ -98,18 +100,34 @@ it("keeps the typed price when the server rejects it", async () => {
   expect(screen.getByLabelText("Price")).toHaveDisplayValue("300-400");
 });
 
-it("repeats the clientId when a save is retried after a timeout", async () => {
-  const { api } = await openMenu();
-  api.setNetworkError(CREATE_ROUTE, "ETIMEDOUT");
-  await submitNewItem();
-  await screen.findByText(/too slow/);
-  api.setResponse(CREATE_ROUTE, TIKKA);
+describe("after a new item's save timed out", () => {
+  let api: FakeApi;
 
-  await pressButton("Save");
+  beforeEach(async () => {
+    ({ api } = await openMenu());
+    api.setNetworkError(CREATE_ROUTE, "ETIMEDOUT");
+    await submitNewItem();
+    await screen.findByText(/too slow/);
+    api.setResponse(CREATE_ROUTE, TIKKA);
+    api.setResponse(UPDATE_TIKKA_ROUTE, TIKKA);
+  });
 
-  await waitForMenuRoute();
-  const [first, second] = api.listRequests(CREATE_ROUTE);
-  expect(second?.body).toEqual(first?.body);
+  it("repeats the clientId", async () => {
+    await pressButton("Save");
+
+    await waitForMenuRoute();
+    const [firstRequest, secondRequest] = api.listRequests(CREATE_ROUTE);
+    expect(secondRequest?.body).toEqual(firstRequest?.body);
+  });
+
+  it("saves an edit made before the retry", async () => {
+    await fillField("Price", "1500");
+
+    await pressButton("Save");
+
+    await waitForMenuRoute();
+    expect(api.listRequests(UPDATE_TIKKA_ROUTE)).toMatchObject([{ body: { price: "1500" } }]);
+  });
 });
 
 it("keeps a sold-out item unavailable when it is edited", async () => {

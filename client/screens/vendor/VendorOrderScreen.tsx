@@ -27,12 +27,12 @@ export function VendorOrderScreen({ route }: ScreenProps<"VendorOrder">): ReactE
   const title = query.data && t("vendor.order.title", { number: query.data.number });
   return (
     <ScrollScreen header={<StackHeader title={title} />}>
-      <QueryView query={query}>{(order) => <OrderDetails order={order} />}</QueryView>
+      <QueryView query={query}>{(order) => <VendorOrderDetails order={order} />}</QueryView>
     </ScrollScreen>
   );
 }
 
-function OrderDetails({ order }: { order: OrderPublic }): ReactElement {
+function VendorOrderDetails({ order }: { order: OrderPublic }): ReactElement {
   const { t } = useTranslation();
   const { formatDay, formatRupees, formatTime } = useFormatter();
   const endDescription = describeOrderEnd(t, order);
