@@ -13,8 +13,6 @@ import { assignCourier, setLongRestaurantValues } from "./foodRequests";
 const COVER_PHOTO_PATH = `${__dirname}/../../server/dev/seed/pictures/food/chapli-kebab.webp`;
 const SELF_DELIVERY_STEPS = ["accept", "self-deliver", "ready", "pick-up", "deliver"];
 
-test.use({ serverOptions: { hasSampleData: true } });
-
 function clickTab(page: Page, name: RegExp) {
   return page.getByRole("tab", { name }).click();
 }

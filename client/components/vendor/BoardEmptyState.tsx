@@ -24,7 +24,7 @@ export function BoardEmptyState({ stage }: { stage: BoardStage }): ReactElement 
   if (stage === "new" && restaurant?.isOpen === false) {
     return (
       <StateView
-        illustration="shop"
+        illustration="food"
         title={t("vendor.board.closedTitle")}
         message={t("vendor.board.closedMessage")}
         action={{

@@ -45,16 +45,13 @@ export function DeliveryStatus({ order }: { order: OrderPublic }): ReactElement 
 
 function DeliveryAddress({ order, address }: { order: OrderPublic; address: Place }): ReactElement {
   const { t } = useTranslation();
-  const { joinParts } = useFormatter();
   const { openDirections } = useLinks();
   return (
     <Column>
-      <Divider />
-      <ListRow
-        icon="location"
-        title={t("vendor.order.youDeliver")}
-        subtitle={joinParts(address.label, address.note)}
-      />
+      <AppText variant="smallLabel" color="primaryText">
+        {t("vendor.order.youDeliver")}
+      </AppText>
+      <ListRow icon="location" title={address.label} subtitle={address.note} />
       {order.status !== "placed" && (
         <Row gap="sm">
           <Button

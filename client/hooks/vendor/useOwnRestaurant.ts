@@ -4,6 +4,7 @@ import {
   useQuery,
   type UseQueryResult,
 } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
 
 import {
   type OwnRestaurantPublic,
@@ -15,6 +16,7 @@ import {
 import { getVendorAccountOptions } from "@/api/generated/@tanstack/react-query.gen";
 import { queryClient } from "@/api/queryClient";
 import { PERSISTED_QUERY_OPTIONS } from "@/api/queryPersistence";
+import { usePermissions } from "@/hooks/usePermissions";
 
 export interface PollingOptions {
   enabled?: boolean;
@@ -46,8 +48,15 @@ export async function saveRestaurant(body: RestaurantUpdate): Promise<void> {
 }
 
 export function useSetRestaurantOpen(): UseMutationResult<OwnRestaurantPublic, Error, boolean> {
+  const { t } = useTranslation();
+  const { suggestPermission } = usePermissions();
   return useMutation({
     mutationFn: async (isOpen: boolean) => (await setRestaurantOpen({ body: { isOpen } })).data,
-    onSuccess: storeOwnRestaurant,
+    onSuccess: (restaurant) => {
+      storeOwnRestaurant(restaurant);
+      if (restaurant.isOpen) {
+        void suggestPermission("notifications", { reason: t("vendor.board.notificationsReason") });
+      }
+    },
   });
 }

@@ -7,6 +7,14 @@ import { buildEndedVendorOrder, buildVendorOrder } from "@tests/factories/vendor
 import { pressButton, pressControl } from "@tests/support/interactions";
 import { openBoardStage, renderVendorApp } from "@tests/support/vendorApp";
 
+const EXPIRED_ERROR = { code: "order_expired", message: "Time ran out." };
+
+async function rejectOrder() {
+  await pressButton("Reject");
+  await pressButton("Too busy");
+  await pressButton("Reject order");
+}
+
 beforeEach(() => void jest.useFakeTimers());
 
 describe("actions", () => {
@@ -20,6 +28,17 @@ describe("actions", () => {
     expect(api.listRequests("PUT /restaurants/me/open")).toMatchObject([
       { body: { isOpen: true } },
     ]);
+  });
+
+  it("suggests notifications when the restaurant opens", async () => {
+    const restaurant = buildOwnRestaurant({ isOpen: false });
+    const { api, device } = await renderVendorApp({ restaurant });
+    api.setResponse("PUT /restaurants/me/open", buildOwnRestaurant());
+    device.permissionStatuses.notifications = "askable";
+
+    await pressButton("Open now");
+
+    expect(await screen.findByText(/^We tell you about new orders/)).toBeOnTheScreen();
   });
 
   it("accepts with 20 minutes of preparation by default", async () => {
@@ -40,21 +59,18 @@ describe("actions", () => {
     api.setResponse("POST /orders/order-1/accept", buildVendorOrder({ status: "accepted" }));
 
     await pressButton("Accept");
-    await pressButton("40 min");
+    await pressButton("45 min");
     await pressButton("Accept order");
 
     await screen.findByRole("button", { name: "Start preparing" });
     expect(api.listRequests("POST /orders/order-1/accept")).toMatchObject([
-      { body: { preparationMin: 40 } },
+      { body: { preparationMin: 45 } },
     ]);
   });
 
   it("refetches the board when an acceptance fails", async () => {
     const { api } = await openBoardStage("New");
-    api.setError("POST /orders/order-1/accept", 409, {
-      code: "order_expired",
-      message: "Time ran out.",
-    });
+    api.setError("POST /orders/order-1/accept", 409, EXPIRED_ERROR);
     api.setResponse("GET /orders/board", { items: [] });
 
     await pressButton("Accept");
@@ -67,14 +83,24 @@ describe("actions", () => {
     const { api } = await openBoardStage("New");
     api.setResponse("POST /orders/order-1/reject", buildEndedVendorOrder({ status: "rejected" }));
 
-    await pressButton("Reject");
-    await pressButton("Too busy");
-    await pressButton("Reject order");
+    await rejectOrder();
 
     await screen.findByText("Waiting for orders");
     expect(api.listRequests("POST /orders/order-1/reject")).toMatchObject([
       { body: { reason: "Too busy" } },
     ]);
+  });
+
+  it("refetches the board when a rejection fails", async () => {
+    const { api } = await openBoardStage("New");
+    api.setError("POST /orders/order-1/reject", 409, EXPIRED_ERROR);
+    api.setResponse("GET /orders/board", { items: [] });
+
+    await rejectOrder();
+
+    expect(
+      await screen.findByText("Waiting for orders", { includeHiddenElements: true }),
+    ).toBeOnTheScreen();
   });
 
   it("cancels an accepted order with a reason", async () => {
