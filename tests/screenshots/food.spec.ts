@@ -155,9 +155,13 @@ test("no restaurants", async ({ openApp, server }) => {
   const vendor = await server.signIn(LOGIN_PHONES.vendor);
   const admin = await server.signIn(LOGIN_PHONES.admin);
   const { restaurant } = (await vendor.http.get("/restaurants/me")).data;
-  await admin.http.post(`/admin/restaurants/${restaurant.id}/suspend`, { reason: "Hygiene" });
   const page = await openApp({ user: await server.createUser() });
-  await clickButton(page, "Food");
+  await getButton(page, /Dera Kabab House/).waitFor();
+  await admin.http.post(`/admin/restaurants/${restaurant.id}/suspend`, { reason: "Hygiene" });
+  await clickButton(page, /Dera Kabab House/);
+  await captureScreen(page, "food-menu-unavailable");
+  await clickButton(page, "Browse restaurants");
+  await clickButton(page, "Lowest fee");
   await getVisibleText(page, "No restaurants here yet").waitFor();
   await captureScreen(page, "food-restaurants-empty");
 });

@@ -1,7 +1,7 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { QuantityStepper } from "@/components/food/QuantityStepper";
 import { AppText } from "@/components/ui/AppText";
@@ -29,19 +29,23 @@ export function CartCard({ cart }: { cart: Cart }): ReactElement {
         {cart.restaurant.name}
       </AppText>
       {cart.lines.map((line) => (
-        <Row key={line.itemId}>
+        <Row key={line.itemId} align="flex-start">
           <Photo url={line.photoUrl} placeholder="food" style={styles.photo} />
-          <Column flex>
-            <AppText variant="label">{line.name}</AppText>
-            <AppText variant="small" color="textSecondary">
-              {t("food.checkout.unitPrice", { amount: formatRupees(line.price) })}
-            </AppText>
-          </Column>
-          <QuantityStepper
-            name={line.name}
-            quantity={line.qty}
-            onChange={(quantity) => setCartQuantity(line.itemId, quantity)}
-          />
+          <Row wrap gap="xs" style={styles.line}>
+            <Column style={styles.lineText}>
+              <AppText variant="label">{line.name}</AppText>
+              <AppText variant="small" color="textSecondary">
+                {t("food.checkout.unitPrice", { amount: formatRupees(line.price) })}
+              </AppText>
+            </Column>
+            <View style={styles.stepper}>
+              <QuantityStepper
+                name={line.name}
+                quantity={line.qty}
+                onChange={(quantity) => setCartQuantity(line.itemId, quantity)}
+              />
+            </View>
+          </Row>
         </Row>
       ))}
       <Button
@@ -58,6 +62,10 @@ export function CartCard({ cart }: { cart: Cart }): ReactElement {
 
 const styles = StyleSheet.create({
   card: { paddingBottom: spacing.xs },
+  // The stepper wraps under a long name.
+  line: { flex: 1, alignSelf: "center" },
+  lineText: { maxWidth: "100%" },
+  stepper: { flexGrow: 1, alignItems: "flex-end" },
   photo: { width: 56, height: 56, borderRadius: radii.field },
   addButton: { alignSelf: "flex-start", marginTop: -spacing.sm },
 });

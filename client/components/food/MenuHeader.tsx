@@ -56,7 +56,7 @@ export function MenuHeader({ restaurant }: { restaurant: RestaurantPublic }): Re
           </AppText>
           <OpenBadge isOpen={restaurant.isOpen} />
         </Row>
-        <Column>
+        <Column gap="xs">
           <DetailLine icon="location-outline" text={joinParts(restaurant.locality, distance)} />
           <DetailLine icon="bicycle" text={formatDeliveryTerms(restaurant)} />
         </Column>

@@ -69,6 +69,7 @@ export function OrderSteps({ status }: { status: OrderStatus }): ReactElement | 
             </Row>
             {/* Six scaled labels would overflow the row; the screen's title repeats the status. */}
             <AppText
+              aria-hidden
               variant={isCurrent ? "captionLabel" : "caption"}
               color={isCurrent ? "text" : "textSecondary"}
               align="center"

@@ -1,5 +1,7 @@
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 
+import { getErrorBody } from "@/api/errors";
 import { CartBar } from "@/components/food/CartBar";
 import { MenuList } from "@/components/food/MenuList";
 import { Column, Row } from "@/components/ui/Layout";
@@ -7,12 +9,14 @@ import { QueryFallback } from "@/components/ui/QueryView";
 import { ScrollScreen, useSafeAreaPadding } from "@/components/ui/Screen";
 import { StackHeader } from "@/components/ui/ScreenHeader";
 import { Skeleton, SkeletonBlock } from "@/components/ui/Skeleton";
+import { StateView } from "@/components/ui/StateView";
 import { useMenu, useRestaurant } from "@/hooks/food/useRestaurants";
 import type { ScreenProps } from "@/navigation/types";
 
 const SKELETON_ROW_COUNT = 4;
 
-export function MenuScreen({ route }: ScreenProps<"Menu">): ReactElement {
+export function MenuScreen({ navigation, route }: ScreenProps<"Menu">): ReactElement {
+  const { t } = useTranslation();
   const { restaurantId } = route.params;
   const { paddingBottom } = useSafeAreaPadding();
   const restaurant = useRestaurant(restaurantId);
@@ -22,6 +26,19 @@ export function MenuScreen({ route }: ScreenProps<"Menu">): ReactElement {
     return Promise.all([restaurant.refetch(), menu.refetch()]);
   }
 
+  // The cache still holds the menu of a restaurant that has been suspended.
+  if (getErrorBody(restaurant.error)?.code === "not_found") {
+    return (
+      <ScrollScreen header={<StackHeader />}>
+        <StateView
+          illustration="food"
+          title={t("food.menu.unavailableTitle")}
+          message={t("food.endCauses.restaurant_suspended")}
+          action={{ label: t("food.cart.browse"), onPress: () => navigation.popTo("Restaurants") }}
+        />
+      </ScrollScreen>
+    );
+  }
   if (!restaurant.data || !menu.data) {
     return (
       <ScrollScreen header={<StackHeader />}>
@@ -52,7 +69,7 @@ function MenuSkeleton(): ReactElement {
             <SkeletonBlock height={16} width="60%" />
             <SkeletonBlock height={12} width="85%" />
           </Column>
-          <SkeletonBlock height={100} width={108} radius="photo" />
+          <SkeletonBlock height={100} width={116} radius="photo" />
         </Row>
       ))}
     </Skeleton>

@@ -1,7 +1,8 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 import type { ComponentType } from "react";
 
+import { invalidateTags } from "@/api/queryClient";
 import { signOut, startSession } from "@/api/session";
 import { MAX_LINE_COUNT, MAX_QUANTITY } from "@/lib/cart";
 import { addCartItem, setCartQuantity } from "@/stores/cart";
@@ -137,6 +138,15 @@ describe("menu", () => {
 
     expect(await screen.findByText(/^Closed right now/)).toBeVisible();
     expect(screen.queryByRole("button", { name: /^Add / })).toBeNull();
+  });
+
+  it("replaces a cached menu once the restaurant is suspended", async () => {
+    await openMenu();
+    api.setError("GET /restaurants/restaurant-1", 404, { code: "not_found", message: "Not found" });
+
+    await act(() => invalidateTags("restaurants"));
+
+    expect(await screen.findByText("This restaurant is not available")).toBeVisible();
   });
 
   it("selects the chip of the category that the list has scrolled to", async () => {
