@@ -1,5 +1,6 @@
 """The resources that one API or worker process shares between its transactions."""
 
+import asyncio
 from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import UTC, datetime
@@ -19,6 +20,7 @@ class Runtime:
     settings: Settings
     gateways: Gateways
     engine: AsyncEngine
+    checkout_lock: asyncio.Lock
     socket_server: socketio.AsyncServer
     region: Region
     get_time: Callable[[], datetime]
@@ -29,6 +31,7 @@ def create_runtime(settings: Settings, gateways: Gateways) -> Runtime:
         settings=settings,
         gateways=gateways,
         engine=create_database_engine(settings.database_url, settings.database_pool_size),
+        checkout_lock=asyncio.Lock(),
         socket_server=create_socket_server(settings),
         region=load_region(settings.region_directory),
         get_time=lambda: datetime.now(UTC),

@@ -1,5 +1,6 @@
 """The transaction boundary that routes, socket handlers and tasks share."""
 
+import asyncio
 from collections.abc import AsyncIterator, Sequence
 from contextlib import asynccontextmanager
 from dataclasses import dataclass, field
@@ -10,7 +11,7 @@ from sqlalchemy.orm import Session
 from sqlmodel import func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from rawan.core.database import AnyRow
+from rawan.core.database import POOL_TIMEOUT_SECONDS, AnyRow
 from rawan.realtime.events import EventBuffer
 from rawan.runtime.context import Runtime
 
@@ -52,5 +53,19 @@ async def open_transaction(runtime: Runtime) -> AsyncIterator[Transaction]:
     """Commit when the block ends. An exception rolls back and discards the queued events."""
     async with AsyncSession(runtime.engine, expire_on_commit=False) as session:
         transaction = Transaction(runtime, session, runtime.get_time())
+        await _check_out_connection(session, runtime.checkout_lock)
         yield transaction
         await transaction.commit()
+
+
+async def _check_out_connection(session: AsyncSession, checkout_lock: asyncio.Lock) -> None:
+    """Take connections in arrival order.
+
+    The pool lets a new caller overtake a waiting one, so under overload some callers starve.
+    """
+    async with asyncio.timeout(POOL_TIMEOUT_SECONDS):
+        await checkout_lock.acquire()
+    try:
+        await session.connection()
+    finally:
+        checkout_lock.release()
