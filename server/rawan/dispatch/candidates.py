@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Float, SQLColumnExpression
+from sqlalchemy import ColumnElement, Float, SQLColumnExpression, bindparam
 from sqlmodel import and_, col, exists, func, or_, select
 
 from rawan.accounts.blocks import build_blocked_condition
@@ -28,6 +28,38 @@ SEARCH_RADIUS_DEGREES = math.degrees(SEARCH_RADIUS_KM / EARTH_RADIUS_KM)
 
 HAS_ACTIVE_OFFER = exists().where(col(Offer.driver_id) == DriverProfile.user_id, IS_OFFER_ACTIVE)
 HAS_ASSIGNMENT = HAS_ACTIVE_OFFER.where(col(Offer.status) == OfferStatus.ACCEPTED)
+IS_AVAILABLE = and_(
+    col(DriverProfile.online),
+    col(DriverProfile.user_id) != bindparam("customer_id"),
+    col(DriverLocation.sampled_at) >= bindparam("min_sampled_at"),
+)
+
+
+def _round_to_grid(degrees: SQLColumnExpression[float]) -> ColumnElement[float]:
+    cell_index = func.round(degrees * GRID_CELLS_PER_DEGREE, type_=Float())
+    return cell_index / GRID_CELLS_PER_DEGREE
+
+
+def _build_distance(
+    lat: SQLColumnExpression[float], lng: SQLColumnExpression[float]
+) -> ColumnElement[float]:
+    """Build the equirectangular distance from the center, in degrees of latitude."""
+    north = lat - bindparam("center_lat")
+    east = (lng - bindparam("center_lng")) * bindparam("lng_scale")
+    return func.sqrt(north * north + east * east, type_=Float())
+
+
+DISTANCE = _build_distance(col(DriverLocation.lat), col(DriverLocation.lng))
+GRID_POINT = (_round_to_grid(col(DriverLocation.lat)), _round_to_grid(col(DriverLocation.lng)))
+GRID_DISTANCE = _build_distance(*GRID_POINT)
+NEARBY_QUERY = (
+    select(*GRID_POINT)
+    .join_from(DriverLocation, DriverProfile)
+    .where(IS_AVAILABLE, col(DriverProfile.vehicle_type) == bindparam("vehicle_type"))
+    .where(GRID_DISTANCE <= SEARCH_RADIUS_DEGREES, ~HAS_ASSIGNMENT)
+    .order_by(GRID_DISTANCE)
+    .limit(MAX_NEARBY_DRIVERS)
+)
 
 
 @dataclass(frozen=True)
@@ -50,9 +82,6 @@ class DriverSearch:
 async def lock_nearest_candidate(
     transaction: Transaction, search: DriverSearch
 ) -> tuple[DriverLocation, VehicleType] | None:
-    distance = _build_distance(
-        col(DriverLocation.lat), col(DriverLocation.lng), search.summary.pickup
-    )
     is_excluded = exists().where(
         col(Offer.job_id) == search.job_id,
         col(Offer.driver_id) == DriverProfile.user_id,
@@ -63,17 +92,19 @@ async def lock_nearest_candidate(
         .join_from(DriverLocation, DriverProfile)
         .join(User)
         .where(
-            _build_available_condition(transaction.now, search.customer_id, search.vehicle_types),
-            distance <= SEARCH_RADIUS_DEGREES,
+            IS_AVAILABLE,
+            col(DriverProfile.vehicle_type).in_(search.vehicle_types),
+            DISTANCE <= SEARCH_RADIUS_DEGREES,
             col(User.suspended_at).is_(None),
             col(User.deletion_requested_at).is_(None),
             ~HAS_ACTIVE_OFFER,
             ~is_excluded,
             *(~build_blocked_condition(party_id, col(User.id)) for party_id in search.party_ids),
         )
-        .order_by(distance)
+        .order_by(DISTANCE)
         .limit(1)
-        .with_for_update(of=DriverProfile, key_share=True, skip_locked=True)
+        .with_for_update(of=DriverProfile, key_share=True, skip_locked=True),
+        params=_build_parameters(transaction.now, search.customer_id, search.summary.pickup),
     )
     return result.first()
 
@@ -86,40 +117,18 @@ async def list_nearby_positions(
     The radius and order use the rounded positions and blocks are ignored. Otherwise a caller
     could locate a driver by moving `center`, or identify one by blocking them.
     """
-    lat, lng = _round_to_grid(col(DriverLocation.lat)), _round_to_grid(col(DriverLocation.lng))
-    distance = _build_distance(lat, lng, center)
-    rows = await transaction.session.exec(
-        select(lat, lng)
-        .join_from(DriverLocation, DriverProfile)
-        .where(_build_available_condition(transaction.now, viewer.id, [vehicle_type]))
-        .where(distance <= SEARCH_RADIUS_DEGREES, ~HAS_ASSIGNMENT)
-        .order_by(distance)
-        .limit(MAX_NEARBY_DRIVERS)
-    )
-    return [Coordinates(lat=row_lat, lng=row_lng) for row_lat, row_lng in rows]
+    parameters = _build_parameters(transaction.now, viewer.id, center)
+    rows = await transaction.fetch_rows(NEARBY_QUERY, vehicle_type=vehicle_type, **parameters)
+    return [Coordinates(lat=lat, lng=lng) for lat, lng in rows]
 
 
-def _build_available_condition(
-    now: datetime, customer_id: UUID, vehicle_types: Collection[VehicleType]
-) -> ColumnElement[bool]:
-    return and_(
-        col(DriverProfile.online),
-        col(DriverProfile.vehicle_type).in_(vehicle_types),
-        DriverProfile.user_id != customer_id,
-        DriverLocation.sampled_at >= now - MAX_LOCATION_AGE,
-    )
-
-
-def _round_to_grid(degrees: SQLColumnExpression[float]) -> ColumnElement[float]:
-    cell_index = func.round(degrees * GRID_CELLS_PER_DEGREE, type_=Float())
-    return cell_index / GRID_CELLS_PER_DEGREE
-
-
-def _build_distance(
-    lat: SQLColumnExpression[float], lng: SQLColumnExpression[float], center: Position
-) -> ColumnElement[float]:
-    """Build the equirectangular distance from `center`, in degrees of latitude."""
+def _build_parameters(now: datetime, customer_id: UUID, center: Position) -> dict[str, object]:
+    """Build the values for the `bindparam`s of `IS_AVAILABLE` and `_build_distance`."""
     center_lat, center_lng = round_position(center)
-    north = lat - center_lat
-    east = (lng - center_lng) * math.cos(math.radians(center_lat))
-    return func.sqrt(north * north + east * east, type_=Float())
+    return {
+        "min_sampled_at": now - MAX_LOCATION_AGE,
+        "customer_id": customer_id,
+        "center_lat": center_lat,
+        "center_lng": center_lng,
+        "lng_scale": math.cos(math.radians(center_lat)),
+    }
