@@ -1,37 +1,29 @@
 """The HTTP and socket connections of one simulated driver."""
 
 import asyncio
-from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
 from datetime import UTC, datetime
 from typing import Any, TypeVar
 from uuid import UUID
 
-import aiohttp
-import httpx
-import socketio
-
-from dev.simulator.fleet import FleetDriver
-from rawan.accounts.schemas import SignInResult
+from dev.simulator.connection import REQUEST_TIMEOUT_SECONDS, Connection
 from rawan.core.schemas import Schema
 from rawan.dispatch.schemas import OfferPublic, OfferStatus
 from rawan.drivers.schemas import LocationBatchCreate, LocationSampleCreate
 from rawan.geo.schemas import Coordinates
 
-REQUEST_TIMEOUT_SECONDS = 5
 SAMPLE_ACCURACY_M = 5
 
 SchemaT = TypeVar("SchemaT", bound=Schema)
 
 
 class DriverClient:
-    def __init__(self, http_client: httpx.AsyncClient, socket: socketio.AsyncClient) -> None:
-        self._http_client = http_client
-        self._socket = socket
+    def __init__(self, connection: Connection) -> None:
+        self._http_client = connection.http_client
+        self._socket = connection.socket
         self.state_changed = asyncio.Event()
         self.ended_job_id: UUID | None = None
-        socket.on("ride:offer", self._handle_offer)
-        socket.on("disconnect", lambda _reason: self.state_changed.set())
+        self._socket.on("ride:offer", self._handle_offer)
+        self._socket.on("disconnect", lambda _reason: self.state_changed.set())
 
     async def get_resource(self, path: str, schema: type[SchemaT]) -> SchemaT:
         response = await self._http_client.get(path)
@@ -57,28 +49,3 @@ class DriverClient:
         if offer.status in (OfferStatus.RELEASED, OfferStatus.FINISHED):
             self.ended_job_id = offer.job_id
         self.state_changed.set()
-
-
-async def create_session(api_url: str, driver: FleetDriver) -> str:
-    async with httpx.AsyncClient(base_url=api_url) as http_client:
-        response = await http_client.post("/dev/sessions", json={"phone": driver.phone})
-    return SignInResult.model_validate_json(response.raise_for_status().content).token
-
-
-@asynccontextmanager
-async def connect_driver(api_url: str, token: str) -> AsyncIterator[DriverClient]:
-    async with (
-        httpx.AsyncClient(base_url=api_url, timeout=REQUEST_TIMEOUT_SECONDS) as http_client,
-        aiohttp.ClientSession() as socket_session,
-    ):
-        http_client.headers["Authorization"] = f"Bearer {token}"
-
-        socket = socketio.AsyncClient(
-            reconnection=False, handle_sigint=False, http_session=socket_session
-        )
-        client = DriverClient(http_client, socket)
-        await socket.connect(api_url, auth={"token": token}, transports=["websocket"])
-        try:
-            yield client
-        finally:
-            await socket.disconnect()

@@ -3,34 +3,22 @@
 import asyncio
 from contextlib import suppress
 
-import httpx
-import structlog
-from socketio.exceptions import SocketIOError
-
-from dev.simulator.driver_client import DriverClient, connect_driver, create_session
+from dev.simulator.connection import Connection, maintain_connection
+from dev.simulator.driver_client import DriverClient
 from dev.simulator.fleet import FleetDriver
 from dev.simulator.jobs import accept_offer, advance_job
 from rawan.dispatch.schemas import DriverAssignmentPublic
 
-RECONNECT_DELAY_SECONDS = 2
 IDLE_SAMPLE_INTERVAL_SECONDS = 30
-
-logger = structlog.get_logger()
 
 
 async def simulate_driver(api_url: str, driver: FleetDriver) -> None:
-    while True:
-        # The API is unreachable while it starts or reloads.
-        with suppress(httpx.TransportError, SocketIOError):
-            try:
-                token = await create_session(api_url, driver)
-                async with connect_driver(api_url, token) as client:
-                    while True:
-                        await process_assignment(client, driver)
-            except httpx.HTTPStatusError as error:
-                # A customer can cancel between any two of the driver's requests.
-                logger.info("request_failed", driver=driver.name, response=error.response.text)
-        await asyncio.sleep(RECONNECT_DELAY_SECONDS)
+    async def process_assignments(connection: Connection) -> None:
+        client = DriverClient(connection)
+        while True:
+            await process_assignment(client, driver)
+
+    await maintain_connection(api_url, driver.phone, process_assignments)
 
 
 async def process_assignment(client: DriverClient, driver: FleetDriver) -> None:

@@ -1,7 +1,8 @@
 import pytest
 
 from dev.simulator import jobs
-from dev.simulator.driver_client import connect_driver
+from dev.simulator.connection import open_connection
+from dev.simulator.driver_client import DriverClient
 from dev.simulator.drivers import process_assignment
 from dev.simulator.fleet import FLEET
 from rawan.geo.distance import calculate_distance_km
@@ -13,8 +14,8 @@ from tests.support.rides import get_ride
 @pytest.fixture
 async def driver_client(server_url, driver, monkeypatch):
     monkeypatch.setattr(jobs, "STEP_SECONDS", 0)
-    async with connect_driver(server_url, driver.token) as client:
-        yield client
+    async with open_connection(server_url, driver.token) as connection:
+        yield DriverClient(connection)
 
 
 @pytest.mark.parametrize(
