@@ -104,7 +104,12 @@ async def load_driver_card(
     )
     if (row := result.first()) is None:
         return None
-    driver, user = row
+    return build_driver_card(*row, is_job_active=is_job_active)
+
+
+def build_driver_card(
+    driver: DriverProfile, user: User, *, is_job_active: bool
+) -> DriverCardPublic:
     return DriverCardPublic(
         **driver.model_dump(),
         rating=driver.rating,

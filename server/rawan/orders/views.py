@@ -15,6 +15,7 @@ from rawan.dispatch.offers import find_job_offer
 from rawan.dispatch.tracking import load_driver_location
 from rawan.drivers.models import DriverProfile
 from rawan.drivers.schemas import DriverCardPublic
+from rawan.drivers.service import build_driver_card
 from rawan.orders.access import check_order_member
 from rawan.orders.models import Order
 from rawan.orders.schemas import (
@@ -108,14 +109,7 @@ def _build_courier(details: OrderDetails) -> DriverCardPublic | None:
     courier, profile = details.courier, details.courier_profile
     if courier is None or profile is None:
         return None
-    return DriverCardPublic(
-        **profile.model_dump(),
-        rating=profile.rating,
-        id=courier.id,
-        name=courier.name,
-        photo_url=build_photo_url(courier.photo_id),
-        phone=courier.phone if details.order.ended_at is None else None,
-    )
+    return build_driver_card(profile, courier, is_job_active=details.order.ended_at is None)
 
 
 def _build_customer(details: OrderDetails, viewer_id: UUID) -> OrderCustomerPublic:
