@@ -3,7 +3,7 @@
 from http import HTTPStatus
 
 import structlog
-from asyncpg import OperatorInterventionError, PostgresConnectionError, TooManyConnectionsError
+from asyncpg import InsufficientResourcesError, OperatorInterventionError, PostgresConnectionError
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
@@ -22,13 +22,13 @@ from rawan.core.errors import (
 from rawan.core.translations import Locale, parse_accept_language
 from rawan.core.validation_errors import build_validation_body
 
-CONNECTION_ERRORS = (
-    ConnectionError,
-    TimeoutError,
+# OSError covers a refused connection, a timeout, an absent Unix socket and a full disk.
+UNAVAILABILITY_ERRORS = (
+    OSError,
     PoolTimeoutError,
     PostgresConnectionError,
     OperatorInterventionError,
-    TooManyConnectionsError,
+    InsufficientResourcesError,
 )
 
 logger = structlog.get_logger()
@@ -43,9 +43,10 @@ def convert_exception(error: Exception) -> AppError:
     if isinstance(error, AppError):
         return error
     is_disconnect = isinstance(error, DBAPIError) and error.connection_invalidated
-    if is_disconnect or isinstance(error, CONNECTION_ERRORS):
-        logger.warning("dependency_unavailable", error_type=type(error).__name__)
-        return ServiceUnavailableError(type(error).__name__)
+    cause = error.driver_exception if isinstance(error, DBAPIError) else error
+    if is_disconnect or isinstance(cause, UNAVAILABILITY_ERRORS):
+        logger.warning("dependency_unavailable", error_type=type(cause).__name__)
+        return ServiceUnavailableError(type(cause).__name__)
     logger.error("unhandled_exception", exc_info=error)
     return InternalServerError(type(error).__name__)
 
@@ -71,7 +72,7 @@ def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(HTTPException)
     async def handle_http_exception(request: Request, error: HTTPException) -> JSONResponse:
         # FastAPI wraps an exception raised while it reads the body, such as BodyTooLargeError.
-        if isinstance(error.__cause__, AppError):
+        if isinstance(error.__cause__, AppError | OSError):
             return build_error_response(request, error.__cause__)
         is_not_found = error.status_code == HTTPStatus.NOT_FOUND
         app_error = NotFoundError(error.detail) if is_not_found else BadRequestError(error.detail)

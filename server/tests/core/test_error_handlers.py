@@ -1,5 +1,10 @@
+import errno
 import socket
 from dataclasses import replace
+from tempfile import SpooledTemporaryFile
+from unittest.mock import AsyncMock, Mock
+
+import asyncpg
 
 from rawan.core.database import create_database_engine
 from tests.support.responses import get_error_code
@@ -60,5 +65,36 @@ async def test_unreachable_database_is_reported_as_unavailable(app, runtime, cus
         app.state.runtime = replace(runtime, engine=create_database_engine(database_url))
 
         response = await customer.get("/users/me")
+
+    assert get_error_code(response) == "service_unavailable"
+
+
+async def test_absent_database_socket_is_reported_as_unavailable(app, runtime, customer, tmp_path):
+    engine = create_database_engine(f"postgresql:///rawan?host={tmp_path.parent}")
+    app.state.runtime = replace(runtime, engine=engine)
+
+    assert get_error_code(await customer.get("/users/me")) == "service_unavailable"
+
+
+async def test_database_in_crash_recovery_is_reported_as_unavailable(
+    app, runtime, customer, monkeypatch
+):
+    error = asyncpg.CannotConnectNowError("the database system is starting up")
+    monkeypatch.setattr(asyncpg, "connect", AsyncMock(side_effect=error))
+    engine = create_database_engine(runtime.settings.database_url)
+    app.state.runtime = replace(runtime, engine=engine)
+
+    assert get_error_code(await customer.get("/users/me")) == "service_unavailable"
+
+
+async def test_full_disk_while_buffering_an_upload_is_reported_as_unavailable(
+    customer, monkeypatch
+):
+    error = OSError(errno.ENOSPC, "No space left on device")
+    monkeypatch.setattr(SpooledTemporaryFile, "rollover", Mock(side_effect=error))
+
+    response = await customer.post(
+        "/photos", data={"purpose": "listing"}, files={"file": bytes(2_000_000)}
+    )
 
     assert get_error_code(response) == "service_unavailable"
