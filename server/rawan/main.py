@@ -66,6 +66,8 @@ def serve_api() -> None:
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
         timeout_worker_healthcheck=WORKER_HEALTH_CHECK_TIMEOUT_SECONDS,
         ws_max_size=MAX_JSON_BYTES,
+        # Socket.IO sends its own pings, and each one wakes the radio of a phone.
+        ws_ping_interval=None,
     )
 
 

@@ -7,6 +7,7 @@ from collections.abc import Awaitable, Callable
 from typing import Any, TypeVar
 from uuid import UUID
 
+import structlog
 from pydantic import ValidationError
 from socketio.exceptions import ConnectionRefusedError as HandshakeError
 from sqlmodel import col, delete
@@ -36,6 +37,8 @@ MEMBERSHIP_CHECKS: dict[RoomType, MembershipCheck] = {
     RoomType.THREAD: is_thread_member,
 }
 
+logger = structlog.get_logger()
+
 
 def register_socket_handlers(runtime: Runtime) -> None:
     async def handle_connect(socket_id: str, _environ: object, auth: object = None) -> None:
@@ -45,10 +48,14 @@ def register_socket_handlers(runtime: Runtime) -> None:
             raise HandshakeError(convert_exception(error).code) from error
 
     async def handle_disconnect(socket_id: str, _reason: str) -> None:
-        async with open_transaction(runtime) as transaction:
-            await transaction.session.exec(
-                delete(SocketConnection).where(col(SocketConnection.socket_id) == socket_id)
-            )
+        try:
+            async with open_transaction(runtime) as transaction:
+                await transaction.session.exec(
+                    delete(SocketConnection).where(col(SocketConnection.socket_id) == socket_id)
+                )
+        except Exception as error:
+            # Socket.IO keeps a socket in its rooms if this raises. The row ends with its session.
+            logger.warning("socket_row_not_deleted", code=convert_exception(error).code)
 
     runtime.socket_server.on("connect", handle_connect)
     runtime.socket_server.on("disconnect", handle_disconnect)
