@@ -20,7 +20,8 @@ Image.MAX_IMAGE_PIXELS = None
 def encode_photo(file: BinaryIO) -> dict[PhotoSize, bytes]:
     """Return an upright WebP image of each size."""
     try:
-        image = _decode_image(file)
+        # Pillow calls fileno(), which writes a buffered upload to a disk that may be full.
+        image = _decode_image(io.BytesIO(file.read()))
     except PhotoResolutionError:
         raise
     except Exception as error:

@@ -1,5 +1,7 @@
 import io
 import struct
+from tempfile import SpooledTemporaryFile
+from unittest.mock import Mock
 
 import pytest
 from PIL import ExifTags, Image, TiffTags
@@ -92,6 +94,12 @@ async def test_unwritable_storage_is_reported(runtime, customer):
     runtime.settings.upload_directory.touch()
 
     assert get_error_code(await post_photo(customer, encode_image())) == "storage_unavailable"
+
+
+async def test_full_temporary_directory_does_not_reject_a_small_photo(customer, monkeypatch):
+    monkeypatch.setattr(SpooledTemporaryFile, "rollover", Mock(side_effect=OSError))
+
+    assert (await post_photo(customer, encode_image())).status_code == 201
 
 
 async def test_public_photo_needs_no_token(anonymous, customer):
