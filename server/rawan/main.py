@@ -1,5 +1,6 @@
 """The production API: `python -m rawan.main`."""
 
+import gc
 import sys
 
 import structlog
@@ -33,11 +34,15 @@ def create_production_app() -> FastAPI:
     configure_logging(settings.log_level)
     gateways = Gateways(QueuedSmsGateway(settings), LoggingPushGateway())
     try:
-        return create_app(create_runtime(settings, gateways))
+        app = create_app(create_runtime(settings, gateways))
     except RegionFileError as error:
         logger.error("region_invalid", cause=str(error))
         # uvicorn restarts a worker that exits with any other status.
         sys.exit(STARTUP_FAILURE)
+    # A full collection that scans the region and the libraries pauses every request for 0.2 s.
+    gc.collect()
+    gc.freeze()
+    return app
 
 
 def serve_metrics(api_settings: ApiSettings) -> None:

@@ -2,6 +2,7 @@
 
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlmodel import and_, col, select
 
 from rawan.accounts.models import User
@@ -15,8 +16,12 @@ from rawan.drivers.models import DriverProfile, DriverStatus
 from rawan.drivers.service import check_not_suspended, lock_driver, lock_driver_if_exists
 from rawan.runtime.transaction import Transaction
 
-DRIVER_STATE_QUERY = select(col(DriverProfile.online), Offer).outerjoin_from(
-    DriverProfile, Offer, and_(Offer.driver_id == DriverProfile.user_id, IS_OFFER_ACTIVE)
+DRIVER_STATE_QUERY = (
+    select(col(DriverProfile.online), Offer)
+    .outerjoin_from(
+        DriverProfile, Offer, and_(Offer.driver_id == DriverProfile.user_id, IS_OFFER_ACTIVE)
+    )
+    .where(col(DriverProfile.user_id) == bindparam("user_id"))
 )
 
 
@@ -55,8 +60,8 @@ async def set_driver_offline(transaction: Transaction, user_id: UUID) -> None:
 
 async def load_driver_state(transaction: Transaction, user_id: UUID) -> tuple[bool, Offer | None]:
     """Return whether the driver is online, and their open offer or assignment."""
-    statement = DRIVER_STATE_QUERY.where(DriverProfile.user_id == user_id)
-    state = (await transaction.session.exec(statement)).first()
+    result = await transaction.session.exec(DRIVER_STATE_QUERY, params={"user_id": user_id})
+    state = result.first()
     if state is None:
         raise DriverNotApprovedError(f"user {user_id} has no driver profile")
     return state

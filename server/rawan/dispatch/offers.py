@@ -6,6 +6,7 @@ The caller holds the lock of the job. Locks are taken in the order job, driver, 
 from datetime import timedelta
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlmodel import col, select
 
 from rawan.core.errors import NotFoundError
@@ -24,6 +25,10 @@ from rawan.runtime.uptime import get_uptime_start
 
 OFFER_TIMEOUT = timedelta(seconds=20)
 MAX_CONSECUTIVE_TIMEOUTS = 3
+
+ACTIVE_OFFERS = select(Offer).where(IS_OFFER_ACTIVE)
+DRIVER_OFFER_QUERY = ACTIVE_OFFERS.where(col(Offer.driver_id) == bindparam("driver_id"))
+JOB_OFFER_QUERY = ACTIVE_OFFERS.where(col(Offer.job_id) == bindparam("job_id"))
 
 
 async def offer_to_next_candidate(transaction: Transaction, search: DriverSearch) -> Offer | None:
@@ -66,14 +71,12 @@ async def expire_due_offer(transaction: Transaction, job_id: UUID) -> None:
 
 async def find_driver_offer(transaction: Transaction, driver_id: UUID) -> Offer | None:
     """Return the driver's open offer or assignment."""
-    statement = select(Offer).where(Offer.driver_id == driver_id, IS_OFFER_ACTIVE)
-    return (await transaction.session.exec(statement)).first()
+    return await transaction.session.scalar(DRIVER_OFFER_QUERY, {"driver_id": driver_id})
 
 
 async def find_job_offer(transaction: Transaction, job_id: UUID) -> Offer | None:
     """Return the job's open offer or assignment."""
-    statement = select(Offer).where(Offer.job_id == job_id, IS_OFFER_ACTIVE)
-    return (await transaction.session.exec(statement)).first()
+    return await transaction.session.scalar(JOB_OFFER_QUERY, {"job_id": job_id})
 
 
 async def lock_job_offer(transaction: Transaction, job_id: UUID) -> Offer | None:

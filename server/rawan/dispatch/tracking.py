@@ -3,6 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlmodel import col, select
 
 from rawan.dispatch.legs import estimate_leg
@@ -16,6 +17,12 @@ from rawan.runtime.transaction import Transaction
 # Routing costs more than the rest of a location update, so most samples reuse the last result.
 ETA_REFRESH_INTERVAL = timedelta(seconds=30)
 ROOM_TYPES = {JobType.RIDE: RoomType.RIDE, JobType.DELIVERY: RoomType.ORDER}
+LOCATION_QUERY = (
+    select(Offer, DriverLocation)
+    .join(DriverLocation, col(DriverLocation.driver_id) == Offer.driver_id)
+    .where(col(Offer.job_id) == bindparam("job_id"))
+    .where(IS_OFFER_ACTIVE, Offer.status == OfferStatus.ACCEPTED)
+)
 
 
 def publish_location(transaction: Transaction, assignment: Offer, sample: LocationSample) -> None:
@@ -33,11 +40,7 @@ async def load_driver_location(
     transaction: Transaction, job_id: UUID
 ) -> DriverLocationPublic | None:
     """Return the newest position of the job's driver, or `None` if no driver is assigned."""
-    result = await transaction.session.exec(
-        select(Offer, DriverLocation)
-        .join(DriverLocation, col(DriverLocation.driver_id) == Offer.driver_id)
-        .where(Offer.job_id == job_id, IS_OFFER_ACTIVE, Offer.status == OfferStatus.ACCEPTED)
-    )
+    result = await transaction.session.exec(LOCATION_QUERY, params={"job_id": job_id})
     row = result.first()
     return None if row is None else _build_location_public(*row)
 

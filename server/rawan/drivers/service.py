@@ -3,7 +3,8 @@
 from typing import Any
 from uuid import UUID
 
-from sqlmodel import select
+from sqlalchemy import bindparam
+from sqlmodel import col, select
 
 from rawan.accounts.models import User
 from rawan.accounts.service import check_no_deletion_pending, lock_user
@@ -20,6 +21,8 @@ from rawan.photos.models import PhotoPurpose
 from rawan.photos.service import replace_attached_photos
 from rawan.photos.urls import build_photo_url, build_private_photo
 from rawan.runtime.transaction import Transaction
+
+CARD_QUERY = select(DriverProfile, User).join(User).where(col(User.id) == bindparam("driver_id"))
 
 
 async def submit_application(
@@ -99,9 +102,7 @@ async def load_driver_card(
     """Return `None` if the job has no driver or the driver's profile was deleted."""
     if driver_id is None:
         return None
-    result = await transaction.session.exec(
-        select(DriverProfile, User).join(User).where(User.id == driver_id)
-    )
+    result = await transaction.session.exec(CARD_QUERY, params={"driver_id": driver_id})
     if (row := result.first()) is None:
         return None
     return build_driver_card(*row, is_job_active=is_job_active)

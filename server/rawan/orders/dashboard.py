@@ -11,7 +11,7 @@ from rawan.core.database import convert_row_to_dict
 from rawan.core.pagination import Page, PageQuery
 from rawan.orders.models import IS_ORDER_ACTIVE, Order
 from rawan.orders.schemas import DailySalesPublic, OrderPublic, OrderStatus, OrderSummaryPublic
-from rawan.orders.views import build_order_view, list_order_details
+from rawan.orders.views import build_order_view, list_live_order_details
 from rawan.runtime.paginator import Paginator
 from rawan.runtime.transaction import Transaction
 
@@ -30,7 +30,7 @@ HISTORY_PAGINATOR = Paginator(
 
 
 async def list_live_orders(transaction: Transaction, vendor: User) -> list[OrderPublic]:
-    rows = await list_order_details(transaction, col(Order.vendor_id) == vendor.id, IS_ORDER_ACTIVE)
+    rows = await list_live_order_details(transaction, vendor.id)
     return [build_order_view(details, vendor.id) for details in rows]
 
 

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement
+from sqlalchemy import bindparam
 from sqlalchemy.orm import aliased
 from sqlmodel import col
 from sqlmodel.sql.expression import Select
@@ -17,7 +17,7 @@ from rawan.drivers.models import DriverProfile
 from rawan.drivers.schemas import DriverCardPublic
 from rawan.drivers.service import build_driver_card
 from rawan.orders.access import check_order_member
-from rawan.orders.models import Order
+from rawan.orders.models import IS_ORDER_ACTIVE, Order
 from rawan.orders.schemas import (
     OrderCustomerPublic,
     OrderPublic,
@@ -35,8 +35,11 @@ DETAILS_QUERY = (
     .join(User, col(User.id) == Order.customer_id)
     .outerjoin(Courier, col(Courier.id) == Order.courier_id)
     .outerjoin(DriverProfile, col(DriverProfile.user_id) == Order.courier_id)
-    .order_by(col(Order.created_at), col(Order.number))
 )
+ORDER_QUERY = DETAILS_QUERY.where(col(Order.id) == bindparam("order_id"))
+BOARD_QUERY = DETAILS_QUERY.where(
+    col(Order.vendor_id) == bindparam("vendor_id"), IS_ORDER_ACTIVE
+).order_by(col(Order.created_at), col(Order.number))
 
 
 @dataclass(frozen=True)
@@ -48,18 +51,16 @@ class OrderDetails:
     courier_profile: DriverProfile | None
 
 
-async def list_order_details(
-    transaction: Transaction, *conditions: ColumnElement[bool]
-) -> list[OrderDetails]:
-    rows = await transaction.session.exec(DETAILS_QUERY.where(*conditions))
+async def list_live_order_details(transaction: Transaction, vendor_id: UUID) -> list[OrderDetails]:
+    rows = await transaction.session.exec(BOARD_QUERY, params={"vendor_id": vendor_id})
     return [OrderDetails(*row) for row in rows]
 
 
 async def get_order_details(transaction: Transaction, order_id: UUID) -> OrderDetails:
-    matches = await list_order_details(transaction, col(Order.id) == order_id)
-    if not matches:
+    row = (await transaction.session.exec(ORDER_QUERY, params={"order_id": order_id})).first()
+    if row is None:
         raise NotFoundError(f"order {order_id} does not exist")
-    return matches[0]
+    return OrderDetails(*row)
 
 
 async def load_order_public(transaction: Transaction, viewer: User, order_id: UUID) -> OrderPublic:
