@@ -19,3 +19,7 @@ class DriverOnlineError(AppError):
 
 class DriverOfflineError(AppError):
     code = "driver_offline"
+
+
+class ApplicationPendingError(AppError):
+    code = "application_pending"

@@ -8,8 +8,13 @@ from sqlmodel import col, select
 
 from rawan.accounts.models import User
 from rawan.accounts.service import check_no_deletion_pending, lock_user
-from rawan.drivers.cnic import encrypt_cnic
-from rawan.drivers.errors import DriverNotApprovedError, DriverOnlineError, DriverSuspendedError
+from rawan.drivers.cnic import decrypt_cnic, encrypt_cnic
+from rawan.drivers.errors import (
+    ApplicationPendingError,
+    DriverNotApprovedError,
+    DriverOnlineError,
+    DriverSuspendedError,
+)
 from rawan.drivers.models import DriverProfile, DriverStatus
 from rawan.drivers.schemas import (
     DriverAccountPublic,
@@ -35,6 +40,9 @@ async def submit_application(
         check_not_suspended(transaction, driver)
         if driver.online:
             raise DriverOnlineError(f"driver {user.id} cannot reapply while online")
+        if driver.status == DriverStatus.PENDING:
+            _check_is_repeat(transaction, driver, application)
+            return driver
 
     await replace_attached_photos(
         transaction,
@@ -55,6 +63,16 @@ async def submit_application(
     driver = DriverProfile(user_id=user.id, **values)
     transaction.session.add(driver)
     return driver
+
+
+def _check_is_repeat(
+    transaction: Transaction, driver: DriverProfile, application: DriverApplicationCreate
+) -> None:
+    """A pending application cannot change: an admin may be about to approve what they saw."""
+    cnic = decrypt_cnic(transaction.runtime.settings, driver.encrypted_cnic)
+    details = application.model_dump(by_alias=False, exclude={"cnic", "licence_photo_id"})
+    if application.cnic != cnic or details != driver.model_dump(include=set(details)):
+        raise ApplicationPendingError(f"application of driver {driver.user_id} is under review")
 
 
 async def lock_driver_if_exists(transaction: Transaction, user_id: UUID) -> DriverProfile | None:

@@ -7,7 +7,7 @@ from sqlmodel import select
 
 from rawan.accounts.models import User
 from rawan.accounts.service import check_no_deletion_pending, lock_user
-from rawan.core.errors import NotFoundError
+from rawan.core.errors import NotFoundError, UnauthorizedError
 from rawan.photos.models import PhotoPurpose
 from rawan.photos.schemas import PhotoSize
 from rawan.photos.service import replace_attached_photos
@@ -82,7 +82,10 @@ async def update_restaurant(
 
 async def set_restaurant_open(transaction: Transaction, user: User, is_open: bool) -> Restaurant:
     if is_open:
-        check_no_deletion_pending(await lock_user(transaction, user.id))
+        user = await lock_user(transaction, user.id)
+        check_no_deletion_pending(user)
+        if user.suspended_at is not None:
+            raise UnauthorizedError(f"user {user.id} was suspended during the request")
     restaurant = await get_own_restaurant(transaction, user.id, lock=True)
     check_restaurant_approved(restaurant)
     restaurant.is_open = is_open

@@ -22,6 +22,12 @@ async def test_concurrent_applications_leave_a_pending_profile(customer):
     assert [get_json(response)["status"] for response in responses] == ["pending", "pending"]
 
 
+async def test_pending_application_cannot_be_changed(applicant):
+    response = await put_application(applicant, plate="ZZ 9999")
+
+    assert get_error_code(response) == "application_pending"
+
+
 async def test_cnic_is_not_returned_to_the_applicant(applicant):
     assert "1234567" not in (await applicant.get("/drivers/me")).text
 
