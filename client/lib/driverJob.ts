@@ -9,6 +9,7 @@ import type {
   RidePublic,
   RideStatus,
 } from "@/api/generated";
+import { type FareChange, getFareChange } from "@/lib/fareChange";
 
 export const ACTIVE_STAGES = {
   ride: ["toPickup", "atPickup", "onTrip"],
@@ -21,17 +22,10 @@ type CancelCause = "customer" | "driver" | "restaurant" | "admin" | "noShow" | "
 
 export type JobCash = Pick<OfferPublic, "cashToPay" | "cashToCollect" | "earning">;
 
-export interface FareChange {
-  estimatedFare: number;
-  estimatedKm: number;
-  travelledKm: number;
-  isCapped: boolean;
-}
-
 /** A ride or a delivery, as its driver's screens show it. */
 export interface DriverJob extends JobReference, JobCash {
   stage: JobStage;
-  customer: { name: string; photoUrl: string | null; phone: string | null };
+  customer: RidePublic["customer"];
   pickup: Place;
   /** Null once a delivery has ended. */
   dropoff: Place | null;
@@ -95,7 +89,7 @@ export function convertRideToJob(ride: RidePublic): DriverJob {
     cashToCollect: fare,
     earning: fare,
     noShowAt: ride.noShowAt,
-    fareChange: getFareChange(ride, fare),
+    fareChange: getFareChange(ride),
     cancellation: ride.cancelledBy && {
       cause: ride.cancelCause === "no_show" ? "noShow" : (ride.cancelCause ?? ride.cancelledBy),
       reason: ride.cancelReason,
@@ -110,7 +104,7 @@ export function convertOrderToJob(order: OrderPublic): DriverJob {
     type: "delivery",
     id: order.id,
     stage: ORDER_STAGES[order.status],
-    customer: order.customer,
+    customer: { ...order.customer, id: order.customerId },
     pickup: order.restaurant.location,
     dropoff: order.address,
     isPickedUp,
@@ -134,14 +128,4 @@ export function isJobActive(job: DriverJob): job is ActiveDriverJob {
 
 export function getNextStop(job: DriverJob): Place {
   return job.isPickedUp && job.dropoff ? job.dropoff : job.pickup;
-}
-
-function getFareChange(ride: RidePublic, fare: number): FareChange | null {
-  if (!ride.fareRecalculation || fare === ride.fareEstimate) return null;
-  return {
-    estimatedFare: ride.fareEstimate,
-    estimatedKm: ride.distanceKm,
-    travelledKm: ride.fareRecalculation.distanceKm,
-    isCapped: fare < ride.fareRecalculation.total,
-  };
 }

@@ -148,3 +148,32 @@ export function buildCompletedRide(overrides: Partial<RidePublic> = {}): RidePub
     ...overrides,
   });
 }
+
+/** Ride overrides with long names and large amounts, which test a layout. */
+export const LONG_TRIP: Partial<RidePublic> = {
+  vehicleType: "car",
+  customer: {
+    id: "user-1",
+    name: "Syeda Gul Makai Bibi Kakakhel",
+    photoUrl: null,
+    phone: "+923001112223",
+  },
+  pickup: { ...SADDAR, label: "Hayatabad Medical Complex, Emergency Gate" },
+  dropoff: { ...QISSA_KHWANI, label: "Saidu Teaching Hospital, Saidu Sharif" },
+  distanceKm: 172.5,
+  durationMin: 185,
+  fareEstimate: 8620,
+};
+
+export const LONG_TRIP_RECALCULATION: Partial<RidePublic> = {
+  finalFare: 10_920,
+  fareRecalculation: buildFareBreakdown({
+    distanceKm: 219.5,
+    durationMin: 230,
+    baseFare: 120,
+    distanceFare: 9878,
+    timeFare: 920,
+    roundingAdjustment: 2,
+    total: 10_920,
+  }),
+};

@@ -2,11 +2,17 @@ import { randomUUID } from "node:crypto";
 
 import type { Page } from "@playwright/test";
 
-import type { Coordinates } from "@/api/generated";
 import { buildEarningsSummary } from "@tests/factories/drivers";
-import { QISSA_KHWANI, SADDAR } from "@tests/factories/places";
+import { SADDAR } from "@tests/factories/places";
+import {
+  buildAcceptedRide,
+  buildCompletedRide,
+  LONG_TRIP,
+  LONG_TRIP_RECALCULATION,
+} from "@tests/factories/rides";
 import { clickButton, getButton, getVisibleText, test } from "@tests/support/browserFixtures";
 import { LOGIN_PHONES, type TestUser } from "@tests/support/devServer";
+import { bookRide, sendDriverPosition } from "@tests/support/rideActions";
 
 import { captureClickResult, captureFallbackStates, captureScreen } from "./capture";
 
@@ -20,22 +26,11 @@ async function captureState(page: Page, text: string | RegExp, name: string) {
 async function goOnline(page: Page, driver: TestUser) {
   await clickButton(page, "Go online");
   await getVisibleText(page, "Waiting for requests").waitFor();
-  await sendPosition(driver, DRIVER_POSITION);
+  await sendDriverPosition(driver, DRIVER_POSITION);
 }
 
-function sendPosition(driver: TestUser, { lat, lng }: Coordinates) {
-  const samples = [{ lat, lng, accuracyM: 5, recordedAt: new Date() }];
-  return driver.http.post("/drivers/me/locations", { samples, sentAt: new Date() });
-}
-
-async function bookCar({ http }: TestUser): Promise<string> {
-  const stops = {
-    pickup: { ...SADDAR, note: "Blue gate, beside the bakery" },
-    dropoff: QISSA_KHWANI,
-  };
-  const { vehicleType, fareEstimate } = (await http.post("/rides/estimate", stops)).data.options[1];
-  const ride = { clientId: randomUUID(), vehicleType, expectedFare: fareEstimate, ...stops };
-  return (await http.post("/rides", ride)).data.id;
+function bookCar(customer: TestUser) {
+  return bookRide(customer, "car", { ...SADDAR, note: "Blue gate, beside the bakery" });
 }
 
 async function placeOrder(customer: TestUser, vendor: TestUser): Promise<string> {
@@ -128,7 +123,7 @@ test("driver ride", async ({ openApp, server }) => {
   await bookCar(customer);
   await clickButton(page, "Accept");
   await getButton(page, "I have arrived").waitFor();
-  await sendPosition(driver, SADDAR);
+  await sendDriverPosition(driver, SADDAR);
   await captureState(page, "Meet the customer", "ride-arrived");
   await clickButton(page, "Start ride");
   await captureState(page, "Drive to the drop-off", "ride-started");
@@ -141,6 +136,37 @@ test("driver ride", async ({ openApp, server }) => {
 
   await bookCar(customer);
   await captureState(page, "Car ride", "ride-offer");
+});
+
+test("driver fallback states", async ({ openApp, server }) => {
+  const user = await server.signIn(LOGIN_PHONES.bikeDriver);
+  const page = await openApp({ user, mode: "driver" });
+  await page.addInitScript(() => localStorage.removeItem("rawan:queryCache"));
+  await captureFallbackStates(page, "driver-drive", /\/assignment$/, () => page.reload());
+
+  await goOnline(page, user);
+  await user.http.put("/drivers/me/availability", { online: false });
+  await page.reload();
+  await captureState(page, "You were set offline", "set-offline");
+});
+
+test("driver no-show and changed fare", async ({ openApp, server }) => {
+  const page = await openApp({ user: await server.signIn(LOGIN_PHONES.carDriver), mode: "driver" });
+  // These states take minutes to reach on the server, so the test supplies the ride.
+  let ride = buildAcceptedRide({
+    ...LONG_TRIP,
+    status: "arriving",
+    noShowAt: new Date().toISOString(),
+  });
+  const assignment = { online: true, offer: null, job: { type: "ride", id: ride.id } };
+  await page.route(`**/rides/${ride.id}`, (route) => route.fulfill({ json: ride }));
+  await page.route("**/assignment", (route) => route.fulfill({ json: assignment }));
+  await page.reload();
+  await captureState(page, "Customer did not come", "ride-no-show");
+
+  ride = buildCompletedRide({ ...LONG_TRIP, ...LONG_TRIP_RECALCULATION });
+  await page.reload();
+  await captureState(page, "the fare changed", "ride-fare-changed");
 });
 
 test("driver delivery and earnings", async ({ openApp, server }) => {

@@ -7,7 +7,8 @@ import {
   buildCompletedRide,
   buildDriverCard,
   buildDriverLocation,
-  buildFareBreakdown,
+  LONG_TRIP,
+  LONG_TRIP_RECALCULATION,
 } from "@tests/factories/rides";
 import { clickButton, getButton, getVisibleText, test } from "@tests/support/browserFixtures";
 import { LOGIN_PHONES } from "@tests/support/devServer";
@@ -100,11 +101,12 @@ test("late and recalculated rides", async ({ openApp, server }) => {
   const driver = buildDriverCard({ name: "Sahibzada Muhammad Ibrahim Yousafzai", rating: null });
   // These states take over 30 minutes to reach on the server, so the test supplies the ride.
   let ride: RidePublic = buildAcceptedRide({
+    ...LONG_TRIP,
     id,
     driver,
     status: "in_progress",
     overdueAt: pastTime,
-    driverLocation: buildDriverLocation({ ...SADDAR, sampledAt: pastTime }),
+    driverLocation: buildDriverLocation({ ...SADDAR, sampledAt: pastTime, etaMin: 185 }),
   });
   const page = await openApp({ user });
   await page.route(`**/rides/${id}`, (route) => route.fulfill({ json: ride }));
@@ -118,16 +120,10 @@ test("late and recalculated rides", async ({ openApp, server }) => {
   await clickButton(page, "Show map");
   await captureScreen(page, "ride-overdue");
 
-  const fareRecalculation = buildFareBreakdown({
-    distanceKm: 5.2,
-    distanceFare: 104,
-    roundingAdjustment: -2,
-    total: 170,
-  });
-  ride = buildCompletedRide({ id, driver, finalFare: 170, fareRecalculation });
+  ride = buildCompletedRide({ ...LONG_TRIP, ...LONG_TRIP_RECALCULATION, id, driver });
   await page.reload();
   await clickButton(page, /^Finding your driver/);
-  await captureAfterText(page, "The fare changed", "ride-fare-changed");
+  await captureAfterText(page, "the fare changed", "ride-fare-changed");
 });
 
 test.describe(() => {
@@ -146,6 +142,8 @@ test.describe(() => {
       clickButton(page, /^Car ride/),
     );
     await captureAfterText(page, "Book again", "ride-receipt");
+    const blockRow = await getButton(page, /Block the driver/).elementHandle();
+    await captureScreen(page, "ride-receipt-help", async () => blockRow?.scrollIntoViewIfNeeded());
     await clickButton(page, "Back");
     await clickButton(page, /Cancelled/);
     await captureAfterText(page, "Book again", "ride-receipt-cancelled");

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import type { Coordinates, RideOptionPublic, VehicleType } from "@/api/generated";
+import type { Coordinates, Place, RideOptionPublic, VehicleType } from "@/api/generated";
 import { QISSA_KHWANI, SADDAR } from "@tests/factories/places";
 import type { TestUser } from "@tests/support/devServer";
 
@@ -24,8 +24,12 @@ export async function getOfferedRideId(driver: TestUser): Promise<string> {
   return (await driver.http.get("/drivers/me/assignment")).data.offer.jobId;
 }
 
-export async function bookRide(customer: TestUser, vehicleType: VehicleType): Promise<string> {
-  const stops = { pickup: SADDAR, dropoff: QISSA_KHWANI };
+export async function bookRide(
+  customer: TestUser,
+  vehicleType: VehicleType,
+  pickup: Place = SADDAR,
+): Promise<string> {
+  const stops = { pickup, dropoff: QISSA_KHWANI };
   const options: RideOptionPublic[] = (await customer.http.post("/rides/estimate", stops)).data
     .options;
   const expectedFare = options.find((option) => option.vehicleType === vehicleType)?.fareEstimate;

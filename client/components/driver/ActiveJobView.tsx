@@ -1,12 +1,13 @@
 import { type ReactElement, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
-import { CancelJobButton, NoShowButton } from "@/components/driver/CancelButtons";
+import { CancelJobButton } from "@/components/driver/CancelJobButton";
 import { DeliveryCash } from "@/components/driver/DeliveryCash";
 import { DriverMap } from "@/components/driver/DriverMap";
 import { CustomerRow, OrderRow } from "@/components/driver/JobRows";
 import { JobStops } from "@/components/driver/JobStops";
 import { NextStepButton } from "@/components/driver/NextStepButton";
+import { NoShowButton } from "@/components/driver/NoShowButton";
 import { TrackingNotice } from "@/components/driver/TrackingNotice";
 import { MapScreen } from "@/components/map/MapScreen";
 import { AppText } from "@/components/ui/AppText";
@@ -15,7 +16,6 @@ import { Column } from "@/components/ui/Layout";
 import { Notice } from "@/components/ui/Notice";
 import { ProgressSegments } from "@/components/ui/ProgressSegments";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
-import { useFormatter } from "@/hooks/useFormatter";
 import { useLinks } from "@/hooks/useLinks";
 import {
   ACTIVE_STAGES,
@@ -27,13 +27,12 @@ import { dismissSheet } from "@/stores/sheet";
 
 export function ActiveJobView({ job }: { job: ActiveDriverJob }): ReactElement {
   const { t } = useTranslation();
-  const { joinParts } = useFormatter();
   const { openDirections } = useLinks();
   const stop = getNextStop(job);
   const stages: readonly ActiveStage[] = ACTIVE_STAGES[job.type];
   const title = t(`driver.stages.${job.stage}.title`);
   useAnnouncement(title);
-  // A sheet about this job must not cover the news that the job has ended.
+  // A sheet about this job must not cover its result.
   useEffect(() => dismissSheet, []);
 
   return (
@@ -55,14 +54,17 @@ export function ActiveJobView({ job }: { job: ActiveDriverJob }): ReactElement {
         </>
       }
       dataSaverCard={<JobStops job={job} />}
-      footer={<NextStepButton job={job} />}
+      footer={<NextStepButton key={job.stage} job={job} />}
     >
       <Column>
         <AppText role="heading" variant="title">
           {title}
         </AppText>
-        <AppText color="textSecondary">
-          {joinParts(!job.isPickedUp && job.order?.restaurant.name, stop.label)}
+        {job.order && !job.isPickedUp && (
+          <AppText variant="label">{job.order.restaurant.name}</AppText>
+        )}
+        <AppText variant="small" color="textSecondary">
+          {stop.label}
         </AppText>
       </Column>
       <ProgressSegments stepCount={stages.length} completedCount={stages.indexOf(job.stage) + 1} />

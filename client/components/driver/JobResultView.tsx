@@ -1,16 +1,15 @@
 import { type ReactElement, useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import { dismissJob, removeAssignedJob } from "@/api/driverAssignment";
-import { JobAmount, JobAmountDetails } from "@/components/driver/JobAmount";
+import { CashToCollect } from "@/components/driver/CashToCollect";
+import { JobStops } from "@/components/driver/JobStops";
 import { Button } from "@/components/ui/Button";
-import { Column } from "@/components/ui/Layout";
 import { ScrollScreen } from "@/components/ui/Screen";
+import { TabHeader } from "@/components/ui/ScreenHeader";
 import { StateView } from "@/components/ui/StateView";
 import { useAssignment } from "@/hooks/driver/useDriverQueries";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
-import { useFormatter } from "@/hooks/useFormatter";
 import type { DriverJob } from "@/lib/driverJob";
 
 interface JobResultViewProps {
@@ -33,7 +32,7 @@ export function JobResultView({ jobId, job }: JobResultViewProps): ReactElement 
 
   return (
     <ScrollScreen
-      header={null}
+      header={isCompleted && <TabHeader title={t(`driver.result.completed.${job.type}`)} />}
       footer={
         <Button
           label={t(hasNextJob ? "driver.result.nextJob" : "common.actions.done")}
@@ -46,24 +45,6 @@ export function JobResultView({ jobId, job }: JobResultViewProps): ReactElement 
   );
 }
 
-function CashToCollect({ job }: { job: DriverJob }): ReactElement {
-  const { t } = useTranslation();
-  const { formatRupees, joinParts } = useFormatter();
-  const title = t("driver.result.collect");
-  useAnnouncement(joinParts(title, formatRupees(job.cashToCollect)));
-  return (
-    <Column gap="lg" justify="center" style={styles.centered}>
-      <JobAmount
-        illustration="money"
-        title={title}
-        amount={job.cashToCollect}
-        caption={t("driver.result.collectFrom", { name: job.customer.name })}
-      />
-      <JobAmountDetails job={job} />
-    </Column>
-  );
-}
-
 function Cancellation({ job }: { job: DriverJob | null }): ReactElement {
   const { t } = useTranslation();
   const cause = job?.cancellation?.cause ?? "reassigned";
@@ -72,12 +53,13 @@ function Cancellation({ job }: { job: DriverJob | null }): ReactElement {
   const explanation = t(job ? "driver.result.cancelled" : "driver.result.reassigned");
   useAnnouncement(title);
   return (
-    <StateView
-      illustration="noEntry"
-      title={title}
-      message={reason ? `${t("driver.reason", { reason })}\n${explanation}` : explanation}
-    />
+    <>
+      <StateView
+        illustration="noEntry"
+        title={title}
+        message={reason ? `${t("driver.result.reason", { reason })}\n${explanation}` : explanation}
+      />
+      {job && <JobStops job={job} />}
+    </>
   );
 }
-
-const styles = StyleSheet.create({ centered: { flexGrow: 1 } });

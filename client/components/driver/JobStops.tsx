@@ -10,7 +10,7 @@ export function JobStops({ job }: { job: DriverJob }): ReactElement {
     <TripStops
       pickup={{
         title: job.order?.restaurant.name ?? job.pickup.label,
-        subtitle: t("jobs.pickup"),
+        subtitle: t(job.order ? "driver.stops.restaurant" : "jobs.pickup"),
       }}
       dropoff={{
         title: job.dropoff?.label ?? t("driver.stops.hiddenAddress"),

@@ -85,6 +85,18 @@ describe("a ride", () => {
     expect(screen.getByRole("button", { name: "Customer did not come" })).toBeEnabled();
   });
 
+  it("ends when the response to its cancellation is lost", async () => {
+    const { api } = await renderRide();
+    api.setNetworkError("POST /rides/ride-1/driver-cancel");
+    await pressButton("Cancel ride");
+    await pressButton("The road is closed");
+    api.setError("GET /rides/ride-1", 404, { code: "not_found", message: "Not found." });
+
+    await pressButton("Cancel ride");
+
+    expect(await screen.findByText("This job is no longer yours")).toBeVisible();
+  });
+
   it("sends the reason for a cancellation", async () => {
     const { api, assignment } = await renderRide();
     api.setResponse("POST /rides/ride-1/driver-cancel", () => (assignment.job = null));
@@ -99,7 +111,7 @@ describe("a ride", () => {
     ]);
   });
 
-  it("says that the customer cancelled", async () => {
+  it("shows that the customer cancelled", async () => {
     const { device, setRide } = await renderRide();
     const ride = setRide(
       buildAcceptedRide({
@@ -115,7 +127,7 @@ describe("a ride", () => {
     expect(await screen.findByText("The customer cancelled")).toBeVisible();
   });
 
-  it("says that the server replaced the driver", async () => {
+  it("shows that the server replaced the driver", async () => {
     const { api, sendOffer } = await renderRide();
     api.setError("GET /rides/ride-1", 404, { code: "not_found", message: "Not found." });
 
@@ -173,7 +185,7 @@ describe("a delivery", () => {
     expect(screen.queryByRole("button", { name: "Confirm pickup" })).toBeNull();
   });
 
-  it("leads to the customer's address after pickup", async () => {
+  it("shows the customer's address after pickup", async () => {
     const { api, device } = arrangeDriverOnDelivery(buildOrder({ status: "ready" }));
     const pickedUpOrder = buildOrder({ version: 2, status: "on_the_way", pickedUpAt: PAST_TIME });
     api.setResponse("POST /orders/order-1/pick-up", pickedUpOrder);
@@ -184,7 +196,7 @@ describe("a delivery", () => {
     expect(await screen.findByText(SADDAR.label)).toBeVisible();
   });
 
-  it("frees a courier who withdraws before pickup", async () => {
+  it("is unassigned when the courier withdraws before pickup", async () => {
     const { api, assignment, device } = arrangeDriverOnDelivery(buildOrder({ status: "ready" }));
     api.setResponse("POST /orders/order-1/withdraw", () => (assignment.job = null));
     await renderApp(device);

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
 import { Notice } from "@/components/ui/Notice";
 import { confirmAction } from "@/components/ui/sheets/confirmAction";
+import { useIsInputDelayed } from "@/hooks/driver/useIsInputDelayed";
 import { useNextStep } from "@/hooks/driver/useJobActions";
 import { useIsOnline } from "@/hooks/useConnection";
 import { useFormatter } from "@/hooks/useFormatter";
@@ -13,6 +14,7 @@ export function NextStepButton({ job }: { job: ActiveDriverJob }): ReactElement 
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
   const isConnected = useIsOnline();
+  const isInputDelayed = useIsInputDelayed();
   const nextStep = useNextStep(job);
   const isLastStep = job.stage === ACTIVE_STAGES[job.type].at(-1);
 
@@ -22,7 +24,6 @@ export function NextStepButton({ job }: { job: ActiveDriverJob }): ReactElement 
     return <Notice icon="time" message={t("driver.job.readyAt", { time: formatTime(readyAt) })} />;
   }
 
-  // Each step's button replaces the previous one, so a double tap could otherwise end the job.
   async function confirmCompletion(): Promise<void> {
     const isConfirmed = await confirmAction({
       variant: "primary",
@@ -34,11 +35,14 @@ export function NextStepButton({ job }: { job: ActiveDriverJob }): ReactElement 
   }
 
   return (
-    <Button
-      label={t(`driver.stages.${job.stage}.action`)}
-      disabled={!isConnected}
-      isLoading={nextStep.isPending}
-      onPress={isLastStep ? confirmCompletion : nextStep.mutate}
-    />
+    <>
+      {!isConnected && <Notice icon="cloud-offline" message={t("driver.job.offline")} />}
+      <Button
+        label={t(`driver.stages.${job.stage}.action`)}
+        disabled={!isConnected || isInputDelayed}
+        isLoading={nextStep.isPending}
+        onPress={isLastStep ? confirmCompletion : nextStep.mutate}
+      />
+    </>
   );
 }

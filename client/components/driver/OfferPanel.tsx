@@ -9,6 +9,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Badge } from "@/components/ui/Badge";
 import { Button } from "@/components/ui/Button";
 import { Column, Row } from "@/components/ui/Layout";
+import { useIsInputDelayed } from "@/hooks/driver/useIsInputDelayed";
 import { useOfferAnswer } from "@/hooks/driver/useOfferAnswer";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useIsOnline } from "@/hooks/useConnection";
@@ -19,6 +20,7 @@ export function OfferPanel({ offer }: { offer: OfferPublic }): ReactElement {
   const { formatRupees, formatDistance, formatDuration, joinParts } = useFormatter();
   const isDelivery = offer.jobType === "delivery";
   const title = t(`driver.offer.${isDelivery ? "delivery" : offer.vehicleType}`);
+  const pickupName = t(isDelivery ? "driver.stops.restaurant" : "jobs.pickup");
   const pickupLabel = offer.restaurantName ?? offer.pickup.label;
   useAnnouncement(joinParts(title, formatRupees(offer.earning), pickupLabel));
 
@@ -39,7 +41,7 @@ export function OfferPanel({ offer }: { offer: OfferPublic }): ReactElement {
       </Row>
       {isDelivery && <DeliveryCash cash={offer} />}
       <TripStops
-        pickup={{ title: pickupLabel, subtitle: describeLeg(t("jobs.pickup"), offer.approach) }}
+        pickup={{ title: pickupLabel, subtitle: describeLeg(pickupName, offer.approach) }}
         dropoff={{
           title: offer.dropoff.label,
           subtitle: describeLeg(t("driver.stops.trip"), offer.trip),
@@ -52,7 +54,9 @@ export function OfferPanel({ offer }: { offer: OfferPublic }): ReactElement {
 export function OfferActions({ offer }: { offer: OfferPublic }): ReactElement {
   const { t } = useTranslation();
   const answer = useOfferAnswer(offer);
-  const isDisabled = !useIsOnline() || answer.isPending;
+  const isConnected = useIsOnline();
+  const isInputDelayed = useIsInputDelayed();
+  const isDisabled = !isConnected || isInputDelayed || answer.isPending;
   return (
     <Row gap="sm" align="stretch">
       <Button

@@ -2,8 +2,8 @@ import { StackActions, useNavigation } from "@react-navigation/native";
 import { type ReactElement, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
-import { getErrorMessage } from "@/api/errors";
 import type { RideOptionPublic } from "@/api/generated";
+import { BookingNotice } from "@/components/rides/BookingNotice";
 import { Button } from "@/components/ui/Button";
 import { Notice } from "@/components/ui/Notice";
 import { useActiveJobs } from "@/hooks/activity/useActivity";
@@ -62,13 +62,6 @@ export function BookingFooter({ draft, option, driverMayCall }: BookingFooterPro
       />
     </>
   );
-}
-
-/** States why a ride cannot be booked now, or why the last attempt failed. */
-export function BookingNotice({ error }: { error: Error | null }): ReactElement | null {
-  const { t } = useTranslation();
-  if (!useIsOnline()) return <Notice icon="cloud-offline" message={t("rides.request.offline")} />;
-  return error && <Notice message={getErrorMessage(error)} />;
 }
 
 function ActiveRideFooter({ rideId }: { rideId: string }): ReactElement {

@@ -9,8 +9,10 @@ import { StalePositionNotice } from "@/components/jobs/StalePositionNotice";
 import { StatusHeading } from "@/components/rides/StatusHeading";
 import { Button } from "@/components/ui/Button";
 import { Row } from "@/components/ui/Layout";
+import { Notice } from "@/components/ui/Notice";
 import { ProgressSegments } from "@/components/ui/ProgressSegments";
 import { useShareTrip } from "@/hooks/rides/useShareTrip";
+import { useFormatter } from "@/hooks/useFormatter";
 import { useLinks } from "@/hooks/useLinks";
 import { getJobProgress } from "@/lib/activity";
 
@@ -23,6 +25,7 @@ interface DriverPanelProps {
 
 export function DriverPanel({ ride, driver }: DriverPanelProps): ReactElement {
   const { t } = useTranslation();
+  const { formatTime } = useFormatter();
   const { openDialer } = useLinks();
   const shareTrip = useShareTrip(ride, driver);
   const { phone } = driver;
@@ -41,6 +44,13 @@ export function DriverPanel({ ride, driver }: DriverPanelProps): ReactElement {
       />
       <ProgressSegments {...getJobProgress("ride", ride.status)} />
       <StalePositionNotice job={ride} />
+      {phase === "atPickup" && ride.noShowAt ? (
+        <Notice
+          tone="neutral"
+          icon="time"
+          message={t("rides.tracking.waitsUntil", { time: formatTime(ride.noShowAt) })}
+        />
+      ) : null}
       <DriverCard driver={driver} />
       <Row gap="sm" align="stretch">
         {phone && (

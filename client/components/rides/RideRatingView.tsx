@@ -1,27 +1,25 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import type { RidePublic } from "@/api/generated";
-import { FareChangeNotice, FinalFareBreakdown } from "@/components/rides/FareDetails";
+import { AmountCard } from "@/components/jobs/AmountCard";
+import { FareChangeNotice } from "@/components/jobs/FareChangeNotice";
+import { FinalFareBreakdown } from "@/components/rides/FareBreakdownCard";
 import { StarRatingInput } from "@/components/rides/StarRating";
 import { AppText } from "@/components/ui/AppText";
 import { Avatar } from "@/components/ui/Avatar";
-import { BrandGradient } from "@/components/ui/BrandGradient";
 import { Button } from "@/components/ui/Button";
 import { Column, Row } from "@/components/ui/Layout";
 import { ScrollScreen } from "@/components/ui/Screen";
 import { StackHeader } from "@/components/ui/ScreenHeader";
-import { radii, spacing } from "@/constants/theme";
 import { useRateRide } from "@/hooks/rides/useRideMutations";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
-import { useFormatter } from "@/hooks/useFormatter";
+import { getFareChange } from "@/lib/fareChange";
 import { showToast } from "@/stores/toast";
 
 export function RideRatingView({ ride }: { ride: RidePublic }): ReactElement {
   const { t } = useTranslation();
-  const { formatRupees } = useFormatter();
   const navigation = useNavigation();
   const [rating, setRating] = useState(0);
   const submission = useRateRide(ride.id);
@@ -50,15 +48,11 @@ export function RideRatingView({ ride }: { ride: RidePublic }): ReactElement {
         </Row>
       }
     >
-      <BrandGradient accessible style={styles.fare}>
-        <AppText color="onBrand" align="center">
-          {t("rides.rating.payDriver")}
-        </AppText>
-        <AppText variant="amount" color="onBrand" align="center">
-          {formatRupees(ride.finalFare ?? ride.fareEstimate)}
-        </AppText>
-      </BrandGradient>
-      <FareChangeNotice ride={ride} />
+      <AmountCard
+        title={t("rides.rating.payDriver")}
+        amount={ride.finalFare ?? ride.fareEstimate}
+      />
+      <FareChangeNotice change={getFareChange(ride)} />
       <Column gap="sm" align="center">
         <Avatar size={96} name={ride.driver?.name ?? ""} photoUrl={ride.driver?.photoUrl} />
         <AppText variant="heading" align="center">
@@ -70,5 +64,3 @@ export function RideRatingView({ ride }: { ride: RidePublic }): ReactElement {
     </ScrollScreen>
   );
 }
-
-const styles = StyleSheet.create({ fare: { padding: spacing.lg, borderRadius: radii.card } });

@@ -3,10 +3,11 @@ import { useTranslation } from "react-i18next";
 
 import type { RidePublic } from "@/api/generated";
 import { DriverCard } from "@/components/jobs/DriverCard";
+import { FareChangeNotice } from "@/components/jobs/FareChangeNotice";
+import { JobHelpRows } from "@/components/jobs/JobHelpRows";
 import { JobStatusBadge } from "@/components/jobs/JobStatusBadge";
 import { getCancellationText } from "@/components/rides/cancellationText";
-import { FareChangeNotice, FinalFareBreakdown } from "@/components/rides/FareDetails";
-import { RideHelpRows } from "@/components/rides/RideHelpRows";
+import { FinalFareBreakdown } from "@/components/rides/FareBreakdownCard";
 import { RideStops } from "@/components/rides/RideStops";
 import { StarRating, StarRatingInput } from "@/components/rides/StarRating";
 import { AppText } from "@/components/ui/AppText";
@@ -19,6 +20,7 @@ import { StackHeader } from "@/components/ui/ScreenHeader";
 import { useRepeatRequest } from "@/hooks/rides/useRepeatRequest";
 import { useRateRide } from "@/hooks/rides/useRideMutations";
 import { useFormatter } from "@/hooks/useFormatter";
+import { getFareChange } from "@/lib/fareChange";
 
 export function RideReceiptView({ ride }: { ride: RidePublic }): ReactElement {
   const { t } = useTranslation();
@@ -38,9 +40,9 @@ export function RideReceiptView({ ride }: { ride: RidePublic }): ReactElement {
           {isCompleted && <RatingRow ride={ride} />}
         </Card>
       )}
-      <FareChangeNotice ride={ride} />
+      <FareChangeNotice change={getFareChange(ride)} />
       {isCompleted && <FinalFareBreakdown ride={ride} />}
-      <RideHelpRows driverId={ride.driverId} />
+      <JobHelpRows counterpart={ride.driver} counterpartRole="driver" />
     </ScrollScreen>
   );
 }

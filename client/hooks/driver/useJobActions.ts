@@ -43,14 +43,23 @@ export function useDeliveryWithdrawal(orderId: string): JobMutation {
 }
 
 export async function cancelJob({ type, id }: JobReference, reason: string): Promise<void> {
-  if (type === "ride") await cancelRideAsDriver({ path: { ride_id: id }, body: { reason } });
-  else await cancelOrder({ path: { order_id: id }, body: { reason } });
+  try {
+    if (type === "ride") await cancelRideAsDriver({ path: { ride_id: id }, body: { reason } });
+    else await cancelOrder({ path: { order_id: id }, body: { reason } });
+  } catch (error) {
+    refetchJobs();
+    throw error;
+  }
   dismissJob(id);
 }
 
 function useJobMutation(mutationFn: () => Promise<void>): JobMutation {
-  // After a lost response or event, the job is no longer in its cached status.
-  return useMutation({ mutationFn, onError: () => void invalidateTags("rides", "orders") });
+  return useMutation({ mutationFn, onError: refetchJobs });
+}
+
+// After a lost response or event, the job is no longer in its cached status.
+function refetchJobs(): void {
+  void invalidateTags("rides", "orders");
 }
 
 async function advanceJob({ id, stage }: ActiveDriverJob): Promise<void> {

@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
-import { useMutation, type UseMutationResult } from "@tanstack/react-query";
-import { useState } from "react";
+import { hashKey, useMutation, type UseMutationResult } from "@tanstack/react-query";
+import { useRef } from "react";
 
 import { getErrorBody } from "@/api/errors";
 import {
@@ -20,17 +20,18 @@ import { useServices } from "@/hooks/useServices";
 import { createClientId } from "@/lib/clientId";
 import { useRideDefaultsStore } from "@/stores/rideDefaults";
 
-type BookingMutation = UseMutationResult<RidePublic, Error, Omit<RideCreate, "clientId">>;
+type Booking = Omit<RideCreate, "clientId">;
 
-/** Books a ride and replaces the calling screen with its tracking. Retries share one `clientId`. */
-export function useBookRide(): BookingMutation {
+/** Books a ride and replaces the calling screen with its tracking. */
+export function useBookRide(): UseMutationResult<RidePublic, Error, Booking> {
   const navigation = useNavigation();
   const { attention } = useServices();
   const { suggestPermission } = usePermissions();
-  const [clientId] = useState(createClientId);
+  const getClientId = useBookingClientId();
   return useMutation({
     ...INLINE_ERROR_OPTIONS,
-    mutationFn: async (booking) => (await createRide({ body: { ...booking, clientId } })).data,
+    mutationFn: async (booking) =>
+      (await createRide({ body: { ...booking, clientId: getClientId(booking) } })).data,
     onSuccess: (ride) => {
       storeRide(ride);
       saveBookingDefaults(ride);
@@ -42,6 +43,21 @@ export function useBookRide(): BookingMutation {
     },
     onError: refetchRejectedData,
   });
+}
+
+/**
+ * A retry repeats its `clientId`. A changed booking gets a new one, because the server answers a
+ * known `clientId` with the earlier ride.
+ */
+function useBookingClientId(): (booking: Booking) => string {
+  const lastAttempt = useRef<{ bookingHash: string; clientId: string }>(null);
+  return (booking) => {
+    const bookingHash = hashKey([booking]);
+    if (lastAttempt.current?.bookingHash !== bookingHash) {
+      lastAttempt.current = { bookingHash, clientId: createClientId() };
+    }
+    return lastAttempt.current.clientId;
+  };
 }
 
 export function isFareChangedError(error: unknown): boolean {

@@ -2,9 +2,9 @@ import { useFocusEffect } from "@react-navigation/native";
 import { type ReactElement, useCallback } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ApplicationStatusView } from "@/components/driver/ApplicationStatusView";
 import { DispatchView } from "@/components/driver/DispatchView";
 import { DriveFallback } from "@/components/driver/DriveFallback";
+import { DriverStatusView } from "@/components/driver/DriverStatusView";
 import { JobView } from "@/components/driver/JobView";
 import { TabHeader } from "@/components/ui/ScreenHeader";
 import { useAssignment, useDriverProfile } from "@/hooks/driver/useDriverQueries";
@@ -34,9 +34,7 @@ export function DriveScreen(): ReactElement {
   if (job && !assignment?.offer) return <JobView key={job.id} reference={job} />;
   if (!assignment) return <DriveFallback query={assignmentQuery} />;
   if (profile && profile.status !== "approved") {
-    return (
-      <ApplicationStatusView header={<TabHeader title={t("tabs.drive")} />} profile={profile} />
-    );
+    return <DriverStatusView header={<TabHeader title={t("tabs.drive")} />} profile={profile} />;
   }
   return <DispatchView assignment={assignment} />;
 }

@@ -1,8 +1,10 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { JobAmount, JobAmountDetails } from "@/components/driver/JobAmount";
+import { JobBreakdown } from "@/components/driver/JobBreakdown";
 import { JobLoader } from "@/components/driver/JobLoader";
+import { AmountCard } from "@/components/jobs/AmountCard";
+import { JobHelpRows } from "@/components/jobs/JobHelpRows";
 import { Card } from "@/components/ui/Card";
 import { QueryFallback } from "@/components/ui/QueryView";
 import { ScrollScreen } from "@/components/ui/Screen";
@@ -21,7 +23,7 @@ export function EarningDetailsScreen({ route }: ScreenProps<"EarningDetails">): 
 
   return (
     <ScrollScreen header={<StackHeader title={t(`driver.earnings.${earning.jobType}`)} />}>
-      <JobAmount
+      <AmountCard
         illustration={earning.jobType === "ride" ? vehicleType : "food"}
         title={t("driver.earnings.earned")}
         amount={earning.amount}
@@ -31,7 +33,7 @@ export function EarningDetailsScreen({ route }: ScreenProps<"EarningDetails">): 
         {(job, query) =>
           job ? (
             <>
-              <JobAmountDetails job={job} />
+              <JobBreakdown job={job} />
               <Card>
                 <ValueRow
                   label={t("driver.earnings.customer")}
@@ -49,6 +51,7 @@ export function EarningDetailsScreen({ route }: ScreenProps<"EarningDetails">): 
                 />
                 <ValueRow label={t("driver.earnings.payment")} value={t("driver.earnings.cash")} />
               </Card>
+              <JobHelpRows counterpart={job.customer} counterpartRole="customer" />
             </>
           ) : (
             <QueryFallback query={query} skeleton={<RowsSkeleton rowCount={3} />} />

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import type { EarningPublic } from "@/api/generated";
 import { buildEarning } from "@tests/factories/drivers";
@@ -39,4 +39,17 @@ it("opens the details of a delivery", async () => {
   await pressButton(/Delivery/);
 
   expect(await screen.findByText("1042")).toBeVisible();
+});
+
+it("blocks the customer of a delivery", async () => {
+  const order = buildOrder({ status: "delivered", customerId: "customer-1" });
+  const api = await openEarnings([buildEarning({ jobType: "delivery", jobId: order.id })]);
+  api.setResponse("GET /orders/order-1", order);
+  api.setResponse("PUT /blocks/customer-1", {});
+  await pressButton(/Delivery/);
+  await pressButton(/Block the customer/);
+
+  await pressButton("Block");
+
+  await waitFor(() => expect(api.listRequests("PUT /blocks/customer-1")).toHaveLength(1));
 });

@@ -30,20 +30,21 @@ export function EarningsScreen(): ReactElement {
   const summary = useEarningsSummary();
   const refreshControl = useRefreshControl(() => Promise.all([query.refetch(), summary.refetch()]));
   const earnings = query.data?.pages.flatMap((page) => page.items);
+  const isSummaryHidden = earnings?.length === 0 || (query.isLoadingError && !summary.data);
 
   return (
     <Screen header={<TabHeader title={t("tabs.earnings")} />}>
       <PagedList
         query={query}
         refreshControl={refreshControl}
-        header={query.isLoadingError && !summary.data ? undefined : <EarningsSummary />}
+        header={isSummaryHidden ? undefined : <EarningsSummary />}
         emptyState={
           <StateView
             illustration="money"
             title={t("driver.earnings.empty.title")}
             message={t("driver.earnings.empty.message")}
             action={{
-              label: t("driver.status.approved.action"),
+              label: t("driver.application.approved.action"),
               onPress: () => navigate("Tabs", { screen: "Drive" }),
             }}
           />

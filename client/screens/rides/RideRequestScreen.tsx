@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { DriverMayCallRow } from "@/components/jobs/DriverMayCallRow";
 import { MapScreen } from "@/components/map/MapScreen";
 import { BookingFooter } from "@/components/rides/BookingFooter";
-import { PaymentRow } from "@/components/rides/FareDetails";
+import { PaymentRow } from "@/components/rides/PaymentRow";
 import { RequestMap } from "@/components/rides/RequestMap";
 import { RequestStops } from "@/components/rides/RequestStops";
 import { VehicleOptions } from "@/components/rides/VehicleOptions";

@@ -115,6 +115,12 @@ describe("live updates", () => {
     expect(await screen.findByRole("timer")).toHaveTextContent(/^1:\d\d$/);
   });
 
+  it("states the no-show deadline while the driver is at the pickup", async () => {
+    await openTracking(buildAcceptedRide({ status: "arriving", noShowAt: "2027-01-08T19:42:00" }));
+
+    expect(screen.getByText("Your driver will wait until 7:42 pm.")).toBeVisible();
+  });
+
   it("explains a new search after the driver leaves", async () => {
     const { receiveRide } = await openTracking();
 
@@ -215,7 +221,7 @@ describe("completion", () => {
 
     await openTracking(buildCompletedRide({ finalFare: 170, fareRecalculation }));
 
-    expect(screen.getByText(/from Rs 140 because the trip was 5 km, not 3.4 km/)).toBeVisible();
+    expect(screen.getByText(/5 km instead of 3.4 km, so the fare changed/)).toBeVisible();
   });
 
   it("deducts the amount above twice the estimate", async () => {

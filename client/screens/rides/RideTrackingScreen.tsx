@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
 
 import { ActiveRideView } from "@/components/rides/ActiveRideView";
-import { CancelledRideView, NoDriverView } from "@/components/rides/EndedRideViews";
+import { CancelledRideView } from "@/components/rides/CancelledRideView";
+import { NoDriverView } from "@/components/rides/NoDriverView";
 import { RideFallback } from "@/components/rides/RideFallback";
 import { RideRatingView } from "@/components/rides/RideRatingView";
 import { RideReceiptView } from "@/components/rides/RideReceiptView";

@@ -1,16 +1,14 @@
-import { type ReactElement, useEffect } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { invalidateTags } from "@/api/queryClient";
+import { ApplicationIntroduction } from "@/components/applications/ApplicationIntroduction";
 import { Button } from "@/components/ui/Button";
 import { QueryView } from "@/components/ui/QueryView";
 import { ScrollScreen } from "@/components/ui/Screen";
 import { StackHeader } from "@/components/ui/ScreenHeader";
 import { ApplicationStatus } from "@/components/vendor/ApplicationStatus";
 import { RestaurantSummaryCard } from "@/components/vendor/RestaurantSummaryCard";
-import { VendorIntroduction } from "@/components/vendor/VendorIntroduction";
-import { useProfile } from "@/hooks/account/useProfile";
-import { useOnScreenTarget } from "@/hooks/notifications/useOnScreenTarget";
 import { useRefreshControl } from "@/hooks/useRefreshControl";
 import { useOwnRestaurant } from "@/hooks/vendor/useOwnRestaurant";
 import type { ScreenProps } from "@/navigation/types";
@@ -19,15 +17,10 @@ export function VendorApplicationScreen({
   navigation,
 }: ScreenProps<"VendorApplication">): ReactElement {
   const { t } = useTranslation();
-  const { roles } = useProfile();
   const query = useOwnRestaurant();
-  const refreshControl = useRefreshControl(query.refetch);
-  const isProfileStale = query.data?.status === "approved" && !roles.includes("vendor");
-
-  useOnScreenTarget("vendor_application");
-  useEffect(() => {
-    if (isProfileStale) void invalidateTags("profile");
-  }, [isProfileStale]);
+  const refreshControl = useRefreshControl(() =>
+    Promise.all([query.refetch(), invalidateTags("profile")]),
+  );
 
   return (
     <ScrollScreen
@@ -50,7 +43,7 @@ export function VendorApplicationScreen({
               <RestaurantSummaryCard restaurant={restaurant} />
             </>
           ) : (
-            <VendorIntroduction />
+            <ApplicationIntroduction applicantRole="vendor" />
           )
         }
       </QueryView>

@@ -1,11 +1,9 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { getErrorMessage } from "@/api/errors";
 import type { RidePublic } from "@/api/generated";
-import { BookingNotice } from "@/components/rides/BookingFooter";
-import { getCancellationText } from "@/components/rides/cancellationText";
+import { BookingNotice } from "@/components/rides/BookingNotice";
 import { RideStops } from "@/components/rides/RideStops";
 import { Button } from "@/components/ui/Button";
 import { ScrollScreen } from "@/components/ui/Screen";
@@ -63,33 +61,6 @@ export function NoDriverView({ ride }: { ride: RidePublic }): ReactElement {
       }
     >
       <StateView illustration="hourglass" title={title} message={t("rides.noDriver.message")} />
-      <RideStops ride={ride} />
-    </ScrollScreen>
-  );
-}
-
-export function CancelledRideView({ ride }: { ride: RidePublic }): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const openRequest = useRepeatRequest(ride);
-  const text = getCancellationText(t, ride);
-  useAnnouncement(text.title);
-  return (
-    <ScrollScreen
-      header={<StackHeader title={t(`rides.titles.${ride.vehicleType}`)} />}
-      footer={
-        <>
-          <Button label={t("rides.receipt.bookAgain")} onPress={openRequest} />
-          <Button
-            variant="link"
-            size="compact"
-            label={t("common.actions.done")}
-            onPress={navigation.goBack}
-          />
-        </>
-      }
-    >
-      <StateView illustration="noEntry" {...text} />
       <RideStops ride={ride} />
     </ScrollScreen>
   );
