@@ -7,11 +7,12 @@ import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { Column, Row } from "@/components/ui/Layout";
 import { useFormatter } from "@/hooks/useFormatter";
+import { summarizeOrderLines } from "@/lib/orderLines";
 
 export function AmountDueCard({ order }: { order: OrderPublic }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatRupees, joinParts } = useFormatter();
+  const { formatRupees } = useFormatter();
   return (
     <Card
       variant="filled"
@@ -23,7 +24,7 @@ export function AmountDueCard({ order }: { order: OrderPublic }): ReactElement {
             {t("food.tracking.keepCashReady", { amount: formatRupees(order.total) })}
           </AppText>
           <AppText variant="small" color="textSecondary" numberOfLines={1}>
-            {joinParts(...order.lines.map((line) => `${line.qty} × ${line.name}`))}
+            {summarizeOrderLines(order.lines)}
           </AppText>
         </Column>
         <AppText variant="smallLabel" color="primaryText">

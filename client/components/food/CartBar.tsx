@@ -36,7 +36,7 @@ export function CartBar({ restaurantId }: { restaurantId: string }): ReactElemen
             {itemCount}
           </AppText>
         </View>
-        <AppText variant="label" color="onPrimary" flex>
+        <AppText variant="label" color="onPrimary" numberOfLines={1} flex>
           {t("food.cart.view")}
         </AppText>
         <AppText variant="label" color="onPrimary">

@@ -65,7 +65,7 @@ const styles = StyleSheet.create({
   // The stepper wraps under a long name.
   line: { flex: 1, alignSelf: "center" },
   lineText: { maxWidth: "100%" },
-  stepper: { flexGrow: 1, alignItems: "flex-end" },
+  stepper: { marginStart: "auto" },
   photo: { width: 56, height: 56, borderRadius: radii.field },
   addButton: { alignSelf: "flex-start", marginTop: -spacing.sm },
 });

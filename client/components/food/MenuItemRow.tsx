@@ -86,7 +86,7 @@ const useStyles = createThemedStyles((colors) => ({
     gap: spacing.lg,
     paddingVertical: spacing.md,
   },
-  photo: { width: 116, height: 100 },
+  photo: { alignSelf: "flex-end", width: 116, height: 100 },
   soldOutPhoto: { opacity: 0.4 },
   stepper: { position: "absolute", end: spacing.xs, bottom: spacing.lg },
 }));

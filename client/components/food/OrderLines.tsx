@@ -14,14 +14,18 @@ export function OrderLines({ lines }: { lines: OrderLine[] }): ReactElement {
   return (
     <Column gap="sm">
       {lines.map((line) => (
-        <Row key={line.itemId} accessible>
+        <Row key={line.itemId} accessible align="flex-start">
           <View style={styles.quantity}>
             <AppText variant="smallLabel" color="primaryText" align="center">
               {`${line.qty}×`}
             </AppText>
           </View>
-          <AppText flex>{line.name}</AppText>
-          <AppText variant="small">{formatRupees(line.price * line.qty)}</AppText>
+          <Row wrap style={styles.text}>
+            <AppText style={styles.name}>{line.name}</AppText>
+            <AppText variant="small" style={styles.amount}>
+              {formatRupees(line.price * line.qty)}
+            </AppText>
+          </Row>
         </Row>
       ))}
     </Column>
@@ -29,6 +33,10 @@ export function OrderLines({ lines }: { lines: OrderLine[] }): ReactElement {
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  // The amount wraps under a long name.
+  text: { flex: 1, alignSelf: "center", rowGap: 0 },
+  name: { maxWidth: "100%" },
+  amount: { marginStart: "auto" },
   quantity: {
     justifyContent: "center",
     minWidth: 34,

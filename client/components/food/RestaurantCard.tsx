@@ -37,8 +37,8 @@ export const RestaurantCard = memo(function RestaurantCard({
         style={[styles.photo, !restaurant.isOpen && styles.closedPhoto]}
       />
       <View>
-        <Row>
-          <AppText variant="label" numberOfLines={2} flex>
+        <Row align="baseline">
+          <AppText variant="label" flex>
             {restaurant.name}
           </AppText>
           <AppText variant="small" color="textSecondary">

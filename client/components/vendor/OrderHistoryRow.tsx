@@ -10,18 +10,19 @@ import { AppText } from "@/components/ui/AppText";
 import { Column, Row } from "@/components/ui/Layout";
 import { spacing } from "@/constants/theme";
 import { useFormatter } from "@/hooks/useFormatter";
+import { summarizeOrderLines } from "@/lib/orderLines";
 
 export function OrderHistoryRow({ order }: { order: OrderSummaryPublic }): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const { formatDateTime, formatRupees, joinParts } = useFormatter();
+  const { formatDateTime, formatRupees } = useFormatter();
   return (
     <AppPressable onPress={() => navigate("VendorOrder", { orderId: order.id })}>
       <Row style={styles.row}>
         <Column flex>
           <AppText variant="label">{t("vendor.order.title", { number: order.number })}</AppText>
           <AppText variant="small" numberOfLines={1}>
-            {joinParts(...order.lines.map((line) => line.name))}
+            {summarizeOrderLines(order.lines)}
           </AppText>
           <AppText variant="caption" color="textSecondary">
             {formatDateTime(order.endedAt)}

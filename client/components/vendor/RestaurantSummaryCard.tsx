@@ -27,9 +27,7 @@ export function RestaurantSummaryCard({
       <Row>
         <Photo url={restaurant.photoUrl} placeholder="food" style={styles.photo} />
         <Column flex>
-          <AppText variant="heading" numberOfLines={2}>
-            {restaurant.name}
-          </AppText>
+          <AppText variant="label">{restaurant.name}</AppText>
           <AppText variant="small" color="textSecondary" numberOfLines={2}>
             {restaurant.location.label}
           </AppText>

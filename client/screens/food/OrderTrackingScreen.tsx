@@ -41,6 +41,7 @@ export function OrderTrackingScreen({ route }: ScreenProps<"OrderTracking">): Re
     <MapScreen
       map={<OrderMap key={order.id} order={order} />}
       topControls={<BackButton isFloating />}
+      footer={<OrderCancellation order={order} />}
       dataSaverCard={
         address && (
           <TripStops
@@ -57,7 +58,6 @@ export function OrderTrackingScreen({ route }: ScreenProps<"OrderTracking">): Re
       <CourierContact order={order} />
       {(order.status !== "on_the_way" || !order.courier) && <RestaurantContact order={order} />}
       <AmountDueCard order={order} />
-      <OrderCancellation order={order} />
     </MapScreen>
   );
 }
