@@ -102,7 +102,7 @@ it("closes an overdue order", async () => {
 
 it("moves the courier's marker on a location event", async () => {
   await openOrder(ON_THE_WAY);
-  const position = buildDriverLocation({ jobType: "order", jobId: "order-1" });
+  const position = buildDriverLocation({ jobType: "delivery", jobId: "order-1" });
 
   device.socket.receiveEvent("driver:location", position);
 
