@@ -13,29 +13,6 @@ export type SubjectKind = "item" | "service" | "ride" | "order";
 
 const LETTER_PATTERN = /[A-Za-z\u0620-\u064A\u066E-\u06D3]/;
 
-const QUICK_REPLIES = {
-  item: {
-    customer: ["isAvailable", "lastPrice", "whereToMeet", "thanks"],
-    provider: ["available", "priceIsFinal", "whenToCome", "thanks"],
-  },
-  service: {
-    customer: ["isFreeToday", "charge", "whenToCome", "thanks"],
-    provider: ["whereAreYou", "sendPhoto", "canComeToday", "thanks"],
-  },
-  ride: {
-    customer: ["whereAreYou", "atPickup", "coming", "thanks"],
-    provider: ["onMyWay", "arrived", "inTraffic", "whereAreYou"],
-  },
-  order: {
-    customer: ["whereAreYou", "callOnArrival", "coming", "thanks"],
-    provider: ["onMyWay", "arrived", "waitingForFood", "cannotFindAddress"],
-  },
-  inactiveListing: { customer: ["thanks"], provider: ["unavailable", "thanks"] },
-} as const;
-
-type QuickRepliesBySide = (typeof QUICK_REPLIES)[keyof typeof QUICK_REPLIES];
-type QuickReply = QuickRepliesBySide["customer" | "provider"][number];
-
 /** Identifies a thread both before and after the server has given it an id. */
 export function getThreadKey({ subject, counterpart }: ThreadHeaderPublic): string {
   return `${subject.id}:${counterpart.id}`;
@@ -55,19 +32,6 @@ export function getSubjectKind({ type, listingType }: SubjectPublic): SubjectKin
 
 export function isOwnMessage(message: MessagePublic, header: ThreadHeaderPublic): boolean {
   return message.senderId !== header.counterpart.id;
-}
-
-export function listQuickReplies({
-  id,
-  subject,
-  isCustomer,
-}: ThreadHeaderPublic): readonly QuickReply[] {
-  const isInactive = subject.listingStatus === "sold" || subject.listingStatus === "removed";
-  const replies = QUICK_REPLIES[isInactive ? "inactiveListing" : getSubjectKind(subject)];
-  const isFirstMessage = id === null;
-  return replies[isCustomer ? "customer" : "provider"].filter(
-    (reply) => isFirstMessage || reply !== "isAvailable",
-  );
 }
 
 /** Returns the direction of the first letter of `text`, or undefined if it has no letter. */

@@ -5,7 +5,6 @@ import type {
   ListingUpdate,
   Place,
 } from "@/api/generated";
-import { getThumbnailUrl } from "@/lib/listings";
 
 export interface FormPhoto {
   /** A local URI if `isLocal`, and otherwise the URL of a photo that the listing already has. */
@@ -25,7 +24,6 @@ export interface ListingFormValues {
   priceNote: string;
   serviceArea: string;
   description: string;
-  /** Null until the user chooses a place other than the default. */
   location: Place | null;
 }
 
@@ -44,8 +42,8 @@ export const EMPTY_FORM_VALUES: ListingFormValues = {
 export function buildFormValues(listing: ListingPublic): ListingFormValues {
   return {
     type: listing.type,
-    photos: listing.photoUrls.map((url, index) => ({
-      uri: getThumbnailUrl(url),
+    photos: listing.thumbnailUrls.map((uri, index) => ({
+      uri,
       isLocal: false,
       id: listing.photoIds[index] ?? null,
     })),
@@ -59,18 +57,16 @@ export function buildFormValues(listing: ListingPublic): ListingFormValues {
   };
 }
 
-export function buildListingBody(
-  { photos, category, price, priceNote, serviceArea, location, ...fields }: ListingFormValues,
-  defaultLocation: Place,
-): ListingUpdate {
-  const { lat, lng } = location ?? defaultLocation;
+export function buildListingBody(values: ListingFormValues): ListingUpdate {
+  const { photos, category, price, priceNote, serviceArea, location, ...fields } = values;
+  if (!category || !location) throw new Error("category and location must not be null");
   return {
     ...fields,
     ...(fields.type === "service" && { priceNote, serviceArea }),
     photoIds: photos.flatMap((photo) => photo.id ?? []),
-    category: category ?? "other",
+    category,
     price: price.trim() || null,
-    location: { lat, lng },
+    location: { lat: location.lat, lng: location.lng },
   };
 }
 

@@ -3,22 +3,11 @@ import type { TFunction } from "i18next";
 import type { ListingSummaryPublic } from "@/api/generated";
 import type { Formatter } from "@/lib/format";
 
-interface ListingPrice {
-  price: number | null;
-  priceNote?: string;
-}
-
-/** Returns the amount, "Free" or "Ask for price", followed by `priceNote` if there is one. */
 export function formatListingPrice(
   t: TFunction,
   formatter: Formatter,
-  { price, priceNote }: ListingPrice,
+  price: number | null,
 ): string {
-  const amount = formatAmount(t, formatter, price);
-  return priceNote ? formatter.joinParts(amount, priceNote) : amount;
-}
-
-function formatAmount(t: TFunction, formatter: Formatter, price: number | null): string {
   if (price === null) return t("market.price.ask");
   return price === 0 ? t("market.price.free") : formatter.formatRupees(price);
 }
@@ -35,9 +24,4 @@ export function formatListingLocation(
       ? t("market.underOneKilometre")
       : formatter.formatDistance(Math.round(distanceKm));
   return formatter.joinParts(locality, distance);
-}
-
-/** Converts one of a listing's `photoUrls`. The two sizes differ only in the file name's suffix. */
-export function getThumbnailUrl(photoUrl: string): string {
-  return photoUrl.replace("-full.", "-thumbnail.");
 }

@@ -2,6 +2,7 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { AxiosError, getAdapter } from "axios";
 
 import { client } from "@/api/generated/client.gen";
+import { sendText } from "@tests/support/chatApp";
 import { listMessageTexts, postService } from "@tests/support/chatRequests";
 import type { FakeDevice } from "@tests/support/FakeDevice";
 import { fillField, pressButton, pressControl } from "@tests/support/interactions";
@@ -16,7 +17,7 @@ function setConnected(device: FakeDevice, isConnected: boolean) {
 }
 
 /** A buyer views a listing, loses the connection, taps Chat and sends `texts`. */
-async function writeOffline(...texts: string[]) {
+async function queueMessagesOffline(...texts: string[]) {
   const seller = await server.createUser("Sohail Yousafzai");
   const listing = await postService(seller);
   const device = await renderAppAs(server, await server.createUser());
@@ -24,10 +25,7 @@ async function writeOffline(...texts: string[]) {
   await screen.findByText("Sohail Yousafzai");
   await setConnected(device, false);
   await pressButton("Chat");
-  for (const text of texts) {
-    await fillField("Message", text);
-    await pressButton("Send");
-  }
+  for (const text of texts) await sendText(text);
   return { seller, device };
 }
 
@@ -45,7 +43,7 @@ function dropFirstResponseTo(text: string) {
 }
 
 it("shows an offline message as pending and delivers it after reconnecting", async () => {
-  const { seller, device } = await writeOffline("Can you come today?");
+  const { seller, device } = await queueMessagesOffline("Can you come today?");
   expect(screen.getByText("Pending")).toBeVisible();
 
   await setConnected(device, true);
@@ -55,7 +53,7 @@ it("shows an offline message as pending and delivers it after reconnecting", asy
 });
 
 it("delivers each message once and in order across a restart and a lost response", async () => {
-  const { seller, device } = await writeOffline("1", "2", "3");
+  const { seller, device } = await queueMessagesOffline("1", "2", "3");
   // A real socket's `message:new` would acknowledge "2" in place of its response.
   device.services.createSocket = () => device.socket;
   await restartApp(device, server.url);
@@ -68,7 +66,7 @@ it("delivers each message once and in order across a restart and a lost response
 });
 
 it("neither shows nor sends a queued message after another user signs in", async () => {
-  const { seller, device } = await writeOffline("From the first user");
+  const { seller, device } = await queueMessagesOffline("From the first user");
   await openScreen("Settings");
   await pressButton("Sign out");
   await pressButton("Sign out");

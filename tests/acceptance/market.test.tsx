@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import type { ListingPublic } from "@/api/generated";
-import { getThumbnailUrl } from "@/lib/listings";
+import { useBrowseLocationStore } from "@/stores/browseLocation";
 import { SADDAR } from "@tests/factories/places";
 import type { TestUser } from "@tests/support/devServer";
 import { fillField, pressButton, pressControl } from "@tests/support/interactions";
@@ -28,6 +28,7 @@ async function createService(title: string, price = 500): Promise<ListingPublic>
 
 async function openMarket(device = createConnectedDevice()) {
   device.galleryUris = ["file:///front.jpg", "file:///side.jpg"];
+  useBrowseLocationStore.setState({ place: SADDAR });
   await renderAppAs(server, seller, device);
   await pressButton("Market");
 }
@@ -60,24 +61,13 @@ it("shows an item posted with two photos in the feed", async () => {
   expect(await screen.findByRole("button", { name: /Three-seat sofa/ })).toBeVisible();
 });
 
-it("derives the thumbnail URL that the server gives the cover", async () => {
-  await openMarket();
-  await postSofa("42000");
-  await screen.findByText("Your listing is live.");
-  const [{ id }] = (await seller.http.get("/listings/mine")).data.items;
-
-  const { photoUrls, thumbnailUrl } = (await seller.http.get(`/listings/${id}`)).data;
-
-  expect(getThumbnailUrl(photoUrls[0])).toBe(thumbnailUrl);
-});
-
 it.each([
   ["Rs.1,50,000/-", "Rs 150,000"],
   ["۱۵۰۰", "Rs 1,500"],
   ["0", "Free"],
   ["", "Ask for price"],
   ["500-800", "Enter one price, not a range."],
-])("answers the typed price %j with %j", async (price, expectedText) => {
+])("displays the typed price %j as %j", async (price, expectedText) => {
   await openMarket();
 
   await postSofa(price);
@@ -112,7 +102,7 @@ it("filters the feed by a price typed in Urdu digits", async () => {
   expect(screen.queryByText("Geyser fitting")).toBeNull();
 });
 
-it("shows the cause under a filter price that cannot be read", async () => {
+it("shows a field error for an invalid filter price", async () => {
   await openMarket();
   await pressButton("Filters");
 
@@ -148,7 +138,7 @@ it("shows a deleted listing as removed when it is opened from an old chat", asyn
   expect(await screen.findByText("This listing was removed")).toBeVisible();
 });
 
-it("refuses an edit of a listing that was deleted meanwhile", async () => {
+it("rejects an edit of a deleted listing", async () => {
   const listing = await createService("Plumber, same day");
   await openMarket();
   await openScreen("EditListing", { listing });

@@ -35,6 +35,7 @@ export function buildListing(overrides: Partial<ListingPublic> = {}): ListingPub
     serviceArea: "",
     photoIds: ["photo-1", "photo-2"],
     photoUrls: ["/media/photo-1-full.webp", "/media/photo-2-full.webp"],
+    thumbnailUrls: ["/media/photo-1-thumbnail.webp", "/media/photo-2-thumbnail.webp"],
     location: SADDAR,
     createdAt: new Date().toISOString(),
     soldAt: null,

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { CardsSkeleton } from "@/components/admin/DetailScreen";
+import { CardsSkeleton } from "@/components/admin/CardsSkeleton";
 import { PagedList } from "@/components/ui/PagedList";
 import { spacing } from "@/constants/theme";
 import type { PagedQuery } from "@/hooks/usePagedQuery";

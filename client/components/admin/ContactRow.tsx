@@ -7,33 +7,32 @@ import { Avatar } from "@/components/ui/Avatar";
 import { IconButton } from "@/components/ui/IconButton";
 import { Column, Row } from "@/components/ui/Layout";
 import { ListRow } from "@/components/ui/ListRow";
-import { useContactName } from "@/hooks/admin/useContactName";
 import { useFormatter } from "@/hooks/useFormatter";
 import { useLinks } from "@/hooks/useLinks";
+import { getContactName } from "@/lib/backOffice";
 import { formatPhone } from "@/lib/format";
 
 interface ContactRowProps {
   contact: Pick<ContactPublic, "id" | "name" | "phone"> & Partial<ContactPublic>;
-  /** The person's part in the record on screen, such as "Driver". */
+  /** The user's role in the displayed record, such as "Driver". */
   caption?: string;
 }
 
-/** A person, with a link to their account and a button that calls them. */
+/** A user, with a link to their account and a button that calls them. */
 export function ContactRow({ contact, caption }: ContactRowProps): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { joinParts } = useFormatter();
-  const name = useContactName()(contact);
+  const name = getContactName(t, contact);
   const status = contact.isSuspended ? joinParts(caption, t("admin.statuses.suspended")) : caption;
+  const subtitleLines = [status, contact.phone && formatPhone(contact.phone)].filter(Boolean);
   return (
     <Row gap="sm">
       <Column flex>
         <ListRow
           leading={<Avatar name={contact.name} photoUrl={contact.photoUrl} size={40} />}
           title={name}
-          subtitle={[status, contact.phone && formatPhone(contact.phone)]
-            .filter(Boolean)
-            .join("\n")}
+          subtitle={subtitleLines.join("\n")}
           hasChevron={false}
           onPress={() => navigate("AdminUser", { userId: contact.id })}
         />

@@ -2,10 +2,10 @@ import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { CardsSkeleton } from "@/components/admin/CardsSkeleton";
 import { QueryView } from "@/components/ui/QueryView";
 import { ScrollScreen } from "@/components/ui/Screen";
 import { StackHeader } from "@/components/ui/ScreenHeader";
-import { Skeleton, SkeletonBlock } from "@/components/ui/Skeleton";
 import { useRefreshControl } from "@/hooks/useRefreshControl";
 
 interface DetailScreenProps<Data> {
@@ -34,15 +34,5 @@ export function DetailScreen<Data>({
         {children}
       </QueryView>
     </ScrollScreen>
-  );
-}
-
-export function CardsSkeleton(): ReactElement {
-  return (
-    <Skeleton>
-      <SkeletonBlock height={120} radius="card" />
-      <SkeletonBlock height={120} radius="card" />
-      <SkeletonBlock height={120} radius="card" />
-    </Skeleton>
   );
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import type { AdminJobSummaryPublic } from "@/api/generated";
 import { JobStatusBadge } from "@/components/jobs/JobStatusBadge";
@@ -36,11 +37,11 @@ export function JobCard({ job }: { job: AdminJobSummaryPublic }): ReactElement {
           <AppText variant="label" numberOfLines={2}>
             {job.title}
           </AppText>
-          <AppText variant="small" color="textSecondary">
-            {joinParts(kind, job.customerName)}
+          <AppText variant="small">{joinParts(kind, formatRupees(job.amount))}</AppText>
+          <AppText variant="small" color="textSecondary" numberOfLines={1}>
+            {job.customerName || t("common.deletedUser")}
           </AppText>
         </Column>
-        <AppText variant="label">{formatRupees(job.amount)}</AppText>
       </Row>
       {job.endReason ? (
         <AppText variant="small">{t("admin.reasonValue", { reason: job.endReason })}</AppText>
@@ -59,7 +60,7 @@ export function JobStatusRow({ job }: JobStatusRowProps): ReactElement {
   const { formatRelativeTime } = useFormatter();
   return (
     <Row wrap gap="sm" justify="space-between">
-      <Row gap="sm">
+      <Row wrap gap="sm" style={styles.badges}>
         {job.isOverdue && <Badge tone="danger" icon="time" label={t("admin.overdue")} />}
         <JobStatusBadge status={job.status} />
       </Row>
@@ -69,3 +70,5 @@ export function JobStatusRow({ job }: JobStatusRowProps): ReactElement {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ badges: { flexShrink: 1 } });

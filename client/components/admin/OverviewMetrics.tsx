@@ -39,8 +39,8 @@ export function OverviewMetrics({ overview }: { overview: OverviewPublic }): Rea
 
 function DailyJobsCard({ jobs, label }: { jobs: DailyJobsPublic; label: string }): ReactElement {
   const { t } = useTranslation();
-  const { formatRupees, joinParts } = useFormatter();
+  const { formatRupees } = useFormatter();
   const completed = t("admin.overview.completed", { number: jobs.completedCount });
-  const detail = joinParts(completed, formatRupees(jobs.completedAmount));
+  const detail = `${completed}\n${formatRupees(jobs.completedAmount)}`;
   return <MetricCard value={jobs.count} label={label} detail={detail} />;
 }

@@ -6,6 +6,7 @@ import type { AdminReportPublic } from "@/api/generated";
 import { ContactRow } from "@/components/admin/ContactRow";
 import { DecisionButton } from "@/components/admin/DecisionButton";
 import { Thumbnail } from "@/components/admin/Thumbnail";
+import { UserText } from "@/components/chat/UserText";
 import { AppText } from "@/components/ui/AppText";
 import { Badge } from "@/components/ui/Badge";
 import { Card } from "@/components/ui/Card";
@@ -33,7 +34,7 @@ export function ReportCard({ report }: { report: AdminReportPublic }): ReactElem
           {formatRelativeTime(report.createdAt)}
         </AppText>
       </Row>
-      {report.note ? <AppText>{report.note}</AppText> : null}
+      {report.note ? <UserText text={report.note} /> : null}
       <Column>
         <Divider />
         {listing && (

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { AdminUserPublic } from "@/api/generated";
+import { getServerTime } from "@/api/serverTime";
 import { CallButton } from "@/components/admin/ContactRow";
 import { AppText } from "@/components/ui/AppText";
 import { Avatar } from "@/components/ui/Avatar";
@@ -13,9 +14,8 @@ import { ListRow } from "@/components/ui/ListRow";
 import { Notice } from "@/components/ui/Notice";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { ValueRow } from "@/components/ui/ValueRow";
-import { useContactName } from "@/hooks/admin/useContactName";
-import { useDeletionDeadline } from "@/hooks/admin/useDeletionDeadline";
 import { useFormatter } from "@/hooks/useFormatter";
+import { describeDeletionDeadline, getContactName } from "@/lib/backOffice";
 import { formatNumber, formatPhone } from "@/lib/format";
 
 interface UserProps {
@@ -24,7 +24,7 @@ interface UserProps {
 
 export function UserHeading({ user }: UserProps): ReactElement {
   const { t } = useTranslation();
-  const name = useContactName()(user);
+  const name = getContactName(t, user);
   return (
     <Column gap="md">
       <Row>
@@ -47,8 +47,9 @@ export function UserHeading({ user }: UserProps): ReactElement {
 export function UserNotices({ user }: UserProps): ReactElement {
   const { t } = useTranslation();
   const { joinParts } = useFormatter();
-  const describeDeadline = useDeletionDeadline();
-  const deadline = user.deletionRequest && describeDeadline(user.deletionRequest.dueAt);
+  const deadline =
+    user.deletionRequest &&
+    describeDeletionDeadline(t, user.deletionRequest.dueAt, getServerTime());
   return (
     <>
       {user.isSuspended && (

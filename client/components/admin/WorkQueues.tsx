@@ -4,12 +4,13 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { OverviewPublic, WorkQueuePublic } from "@/api/generated";
+import { getServerTime } from "@/api/serverTime";
 import { Badge } from "@/components/ui/Badge";
 import type { IconName } from "@/components/ui/Icon";
 import { ListRow } from "@/components/ui/ListRow";
 import { RowGroup } from "@/components/ui/RowGroup";
-import { useDeletionDeadline } from "@/hooks/admin/useDeletionDeadline";
 import { useFormatter } from "@/hooks/useFormatter";
+import { describeDeletionDeadline } from "@/lib/backOffice";
 import { formatNumber } from "@/lib/format";
 
 interface QueueSummary {
@@ -21,7 +22,7 @@ export function WorkQueues({ overview }: { overview: OverviewPublic }): ReactEle
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { formatRelativeTime } = useFormatter();
-  const describeDeadline = useDeletionDeadline();
+  const dueAt = overview.nextDeletionDueAt;
 
   function summarizeQueue({ count, oldestAt }: WorkQueuePublic): QueueSummary {
     const subtitle = oldestAt && t("admin.overview.oldest", { age: formatRelativeTime(oldestAt) });
@@ -52,7 +53,7 @@ export function WorkQueues({ overview }: { overview: OverviewPublic }): ReactEle
         icon="trash"
         title={t("admin.deletions.title")}
         count={overview.deletionRequestCount}
-        subtitle={overview.nextDeletionDueAt && describeDeadline(overview.nextDeletionDueAt).label}
+        subtitle={dueAt && describeDeletionDeadline(t, dueAt, getServerTime()).label}
         onPress={() => navigate("DeletionRequests")}
       />
     </RowGroup>

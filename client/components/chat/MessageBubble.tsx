@@ -5,15 +5,14 @@ import { View } from "react-native";
 import { dequeueMessage, retryMessage } from "@/api/messageQueue";
 import { MessagePhoto } from "@/components/chat/MessagePhoto";
 import { MessageStatus } from "@/components/chat/MessageStatus";
+import { UserText } from "@/components/chat/UserText";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Column, Row } from "@/components/ui/Layout";
-import { type ColorName, radii, spacing } from "@/constants/theme";
+import { radii, spacing } from "@/constants/theme";
 import type { ThreadMessage } from "@/hooks/chat/useThreadMessages";
-import { useDirection } from "@/hooks/useLocale";
 import { useServices } from "@/hooks/useServices";
 import { createThemedStyles } from "@/hooks/useTheme";
-import { getTextDirection } from "@/lib/chat";
 
 const CONTENT_COLORS = {
   received: { text: "text", status: "textSecondary" },
@@ -39,27 +38,12 @@ export function MessageBubble({ message }: { message: ThreadMessage }): ReactEle
       >
         {imageUrl !== null && <MessagePhoto message={message} imageUrl={imageUrl} />}
         <View style={styles.content}>
-          {text ? <MessageText text={text} color={colors.text} /> : null}
+          {text ? <UserText text={text} color={colors.text} /> : null}
           <MessageStatus message={message} color={colors.status} />
         </View>
       </View>
       {status === "failed" && <FailureActions message={message} />}
     </Column>
-  );
-}
-
-function MessageText({ text, color }: { text: string; color: ColorName }): ReactElement {
-  const appDirection = useDirection();
-  const writingDirection = getTextDirection(text) ?? "ltr";
-  return (
-    <AppText
-      selectable
-      color={color}
-      align={writingDirection === appDirection ? "start" : "end"}
-      style={{ writingDirection }}
-    >
-      {text}
-    </AppText>
   );
 }
 

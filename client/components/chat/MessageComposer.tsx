@@ -4,9 +4,8 @@ import { StyleSheet } from "react-native";
 
 import type { ThreadHeaderPublic } from "@/api/generated";
 import { enqueueMessage } from "@/api/messageQueue";
+import { QuickReplies } from "@/components/chat/QuickReplies";
 import { Button } from "@/components/ui/Button";
-import { Chip } from "@/components/ui/Chip";
-import { HorizontalScroll } from "@/components/ui/HorizontalScroll";
 import { IconButton } from "@/components/ui/IconButton";
 import { Input } from "@/components/ui/Input";
 import { Row } from "@/components/ui/Layout";
@@ -14,10 +13,11 @@ import { Photo } from "@/components/ui/Photo";
 import { sizes, spacing } from "@/constants/theme";
 import { usePhotoPicker } from "@/hooks/photos/usePhotoPicker";
 import { useServices } from "@/hooks/useServices";
-import { getTextDirection, getThreadKey, listQuickReplies } from "@/lib/chat";
+import { getTextDirection, getThreadKey } from "@/lib/chat";
 import { EMPTY_MESSAGE_DRAFT, updateMessageDraft, useMessageDraft } from "@/stores/messageDrafts";
 
 const MAX_MESSAGE_LENGTH = 2000;
+const TEXT_ALIGNMENTS = { ltr: "left", rtl: "right" } as const;
 
 export function MessageComposer({ header }: { header: ThreadHeaderPublic }): ReactElement {
   const { t } = useTranslation();
@@ -69,7 +69,7 @@ export function MessageComposer({ header }: { header: ThreadHeaderPublic }): Rea
           numberOfLines={draft.text ? undefined : 1}
           maxLength={MAX_MESSAGE_LENGTH}
           containerStyle={styles.field}
-          style={[styles.input, textDirection && styles[textDirection]]}
+          style={[styles.input, textDirection && { textAlign: TEXT_ALIGNMENTS[textDirection] }]}
         />
         <IconButton
           icon="send"
@@ -83,27 +83,9 @@ export function MessageComposer({ header }: { header: ThreadHeaderPublic }): Rea
   );
 }
 
-function QuickReplies({ header }: { header: ThreadHeaderPublic }): ReactElement {
-  const { t } = useTranslation();
-  const texts = listQuickReplies(header).map((reply) => t(`chat.quickReplies.${reply}`));
-  return (
-    <HorizontalScroll>
-      {texts.map((text) => (
-        <Chip
-          key={text}
-          label={text}
-          onPress={() => enqueueMessage(header, { text, photoUri: null })}
-        />
-      ))}
-    </HorizontalScroll>
-  );
-}
-
 const styles = StyleSheet.create({
   photo: { width: 64, height: 64 },
   controls: { marginStart: -spacing.sm },
   field: { flex: 1, borderRadius: sizes.field / 2 },
   input: { maxHeight: 110, paddingVertical: spacing.md },
-  ltr: { textAlign: "left" },
-  rtl: { textAlign: "right" },
 });

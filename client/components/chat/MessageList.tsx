@@ -5,11 +5,11 @@ import { type NativeScrollEvent, ScrollView, StyleSheet, View } from "react-nati
 
 import type { ThreadHeaderPublic } from "@/api/generated";
 import { MessageBubble } from "@/components/chat/MessageBubble";
+import { MessagesSkeleton } from "@/components/chat/MessagesSkeleton";
 import { AppText } from "@/components/ui/AppText";
-import { Column, Row } from "@/components/ui/Layout";
+import { Column } from "@/components/ui/Layout";
 import { NextPageStatus } from "@/components/ui/PagedList";
 import { QueryFallback } from "@/components/ui/QueryView";
-import { Skeleton, SkeletonBlock } from "@/components/ui/Skeleton";
 import { StateView } from "@/components/ui/StateView";
 import { spacing } from "@/constants/theme";
 import type { ThreadMessage, ThreadMessages } from "@/hooks/chat/useThreadMessages";
@@ -23,7 +23,6 @@ const SCROLL_ANCHORING = {
   startRenderingFromBottom: true,
   autoscrollToBottomThreshold: END_THRESHOLD,
 };
-const SKELETON_WIDTHS = ["55%", "70%", "40%", "60%"] as const;
 
 export function MessageList({
   header,
@@ -116,23 +115,8 @@ function MessageRow({ message, previous }: MessageRowProps): ReactElement {
   );
 }
 
-export function MessagesSkeleton(): ReactElement {
-  return (
-    <View style={styles.skeleton}>
-      <Skeleton>
-        {SKELETON_WIDTHS.map((width, index) => (
-          <Row key={width} justify={index % 2 === 0 ? "flex-end" : "flex-start"}>
-            <SkeletonBlock width={width} height={56} radius="card" />
-          </Row>
-        ))}
-      </Skeleton>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   fallback: { flexGrow: 1, padding: spacing.lg },
   row: { paddingHorizontal: spacing.lg },
   day: { paddingVertical: spacing.md },
-  skeleton: { flexGrow: 1, justifyContent: "flex-end" },
 });

@@ -28,7 +28,7 @@ export function MessagePhoto({ message, imageUrl }: MessagePhotoProps): ReactEle
       >
         <Photo url={message.thumbnailUrl} placeholder="gallery" style={styles.photo} />
       </AppPressable>
-      {/* A slow upload delays every later message, so the user can abandon it. */}
+      {/* A slow upload delays every later message, so the user can cancel it. */}
       {message.status === "pending" && (
         <View style={styles.cancel}>
           <IconButton

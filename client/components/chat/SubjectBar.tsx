@@ -27,7 +27,7 @@ export function SubjectBar({ subject }: { subject: SubjectPublic }): ReactElemen
       return formatter.joinParts(t(`chat.subject.${type}`), amount);
     }
     if (listingStatus === "removed") return t("chat.listingRemoved");
-    return formatListingPrice(t, formatter, subject);
+    return formatListingPrice(t, formatter, price);
   }
 
   const content = (

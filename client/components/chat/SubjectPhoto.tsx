@@ -9,7 +9,7 @@ import { getSubjectKind, type SubjectKind } from "@/lib/chat";
 const PLACEHOLDERS: Record<SubjectKind, IllustrationName> = {
   item: "shoppingBags",
   service: "toolbox",
-  ride: "car",
+  ride: "map",
   order: "food",
 };
 

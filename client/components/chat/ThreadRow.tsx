@@ -12,11 +12,15 @@ import { AppPressable } from "@/components/ui/AppPressable";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { Column, Row } from "@/components/ui/Layout";
+import { Skeleton, SkeletonBlock } from "@/components/ui/Skeleton";
 import { spacing } from "@/constants/theme";
 import { useQueuedMessages } from "@/hooks/chat/useThreadMessages";
 import { useFormatter } from "@/hooks/useFormatter";
 import { getThreadReference } from "@/lib/chat";
 import { isSameDay } from "@/lib/format";
+
+const PHOTO_SIZE = 64;
+const SKELETON_ROW_COUNT = 5;
 
 interface ThreadRowProps {
   /** A thread that exists only in the message queue has no last message. */
@@ -43,16 +47,20 @@ export function ThreadRow({ thread }: ThreadRowProps): ReactElement {
   }
 
   function getSubjectLabel(): string | null {
-    const label = subject.type === "listing" ? subject.listingStatus : subject.type;
-    return label && label !== "active" ? t(`chat.subject.${label}`) : null;
+    const { type, listingStatus } = subject;
+    if (type !== "listing") return t(`chat.subject.${type}`);
+    if (listingStatus === "sold" || listingStatus === "removed") {
+      return t(`chat.subject.${listingStatus}`);
+    }
+    return null;
   }
 
   return (
     <AppPressable onPress={() => navigation.navigate("Thread", getThreadReference(thread))}>
       <Row style={styles.row}>
-        <SubjectPhoto subject={subject} size={64} />
+        <SubjectPhoto subject={subject} size={PHOTO_SIZE} />
         <Column flex>
-          <Row gap="xs">
+          <Row gap="sm">
             <AppText variant="label" numberOfLines={1} flex>
               {counterpart.name || t("common.deletedUser")}
             </AppText>
@@ -66,7 +74,7 @@ export function ThreadRow({ thread }: ThreadRowProps): ReactElement {
           <AppText variant="caption" color="textSecondary" numberOfLines={1}>
             {joinParts(getSubjectLabel(), subject.title)}
           </AppText>
-          <Row gap="xs">
+          <Row gap="sm">
             {!text && <Icon name="image" size={16} color="textSecondary" />}
             <AppText
               variant={isUnread ? "smallLabel" : "small"}
@@ -81,6 +89,23 @@ export function ThreadRow({ thread }: ThreadRowProps): ReactElement {
         </Column>
       </Row>
     </AppPressable>
+  );
+}
+
+export function ThreadRowsSkeleton(): ReactElement {
+  return (
+    <Skeleton>
+      {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
+        <Row key={index}>
+          <SkeletonBlock width={PHOTO_SIZE} height={PHOTO_SIZE} radius="field" />
+          <Column flex gap="sm">
+            <SkeletonBlock width="50%" height={16} />
+            <SkeletonBlock width="35%" height={12} />
+            <SkeletonBlock width="80%" height={12} />
+          </Column>
+        </Row>
+      ))}
+    </Skeleton>
   );
 }
 

@@ -21,9 +21,10 @@ export function CategoryRow({ filters, onChange }: CategoryRowProps): ReactEleme
   const { t } = useTranslation();
   const isService = filters.type === "service";
   // The row remounts with the results, so the selected category comes first to stay in view.
-  const categories = new Set(
-    [filters.category ?? [], CATEGORIES_BY_TYPE[filters.type ?? "item"]].flat(),
+  const otherCategories = CATEGORIES_BY_TYPE[filters.type ?? "item"].filter(
+    (category) => category !== filters.category,
   );
+  const categories = filters.category ? [filters.category, ...otherCategories] : otherCategories;
 
   return (
     <HorizontalScroll>
@@ -33,7 +34,7 @@ export function CategoryRow({ filters, onChange }: CategoryRowProps): ReactEleme
         isSelected={isService}
         onPress={() => onChange({ ...filters, type: isService ? null : "service", category: null })}
       />
-      {[...categories].map((category) => (
+      {categories.map((category) => (
         <CategoryTile
           key={category}
           label={t(`market.categories.${category}`)}
@@ -78,7 +79,7 @@ function CategoryTile({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  tile: { minWidth: 66, alignItems: "center", gap: spacing.xs },
+  tile: { minWidth: 66, paddingHorizontal: 2, alignItems: "center", gap: spacing.xs },
   frame: { width: 60, height: 56, borderRadius: radii.photo, backgroundColor: colors.surface },
   selected: { borderWidth: 2, borderColor: colors.primary, backgroundColor: colors.primaryTint },
 }));

@@ -63,6 +63,7 @@ export function FilterForm({ filters, onApply }: FilterFormProps): ReactElement 
               name={name}
               inputMode="numeric"
               label={t(`market.filters.${name}`)}
+              placeholder={t("market.filters.anyPrice")}
             />
           </Column>
         ))}

@@ -32,7 +32,7 @@ export function ListingCard({ listing }: { listing: ListingSummaryPublic }): Rea
       </Photo>
       <Row gap="xs">
         <AppText variant="label" numberOfLines={1} style={styles.price}>
-          {formatListingPrice(t, formatter, { price: listing.price })}
+          {formatListingPrice(t, formatter, listing.price)}
         </AppText>
         <AppText variant="caption" color="textSecondary" numberOfLines={1} flex>
           {listing.priceNote}

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { ListingPublic } from "@/api/generated";
+import { UserText } from "@/components/chat/UserText";
 import { AppText } from "@/components/ui/AppText";
 import { Avatar } from "@/components/ui/Avatar";
 import { Chip } from "@/components/ui/Chip";
@@ -11,27 +12,21 @@ import { Notice } from "@/components/ui/Notice";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { radii, spacing } from "@/constants/theme";
 import { useFormatter } from "@/hooks/useFormatter";
-import { useDirection } from "@/hooks/useLocale";
 import { createThemedStyles } from "@/hooks/useTheme";
 import { formatListingLocation, formatListingPrice } from "@/lib/listings";
-import { hasArabicScript } from "@/lib/textDirection";
 
 export function ListingDetails({ listing }: { listing: ListingPublic }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const formatter = useFormatter();
-  const direction = useDirection();
   const { seller, description, priceNote, serviceArea } = listing;
-  const descriptionDirection = hasArabicScript(description) ? "rtl" : "ltr";
 
   return (
     <Column gap="lg" style={styles.panel}>
       {listing.status === "sold" && <Notice icon="pricetag" message={t("market.detail.sold")} />}
       <Column>
         <Row wrap gap="sm" align="baseline">
-          <AppText variant="largeTitle">
-            {formatListingPrice(t, formatter, { price: listing.price })}
-          </AppText>
+          <AppText variant="largeTitle">{formatListingPrice(t, formatter, listing.price)}</AppText>
           {priceNote ? (
             <AppText variant="small" color="textSecondary">
               {priceNote}
@@ -46,11 +41,7 @@ export function ListingDetails({ listing }: { listing: ListingPublic }): ReactEl
         <Chip icon="location-outline" label={formatListingLocation(t, formatter, listing)} />
         <Chip icon="time-outline" label={formatter.formatRelativeTime(listing.createdAt)} />
       </Row>
-      {description ? (
-        <AppText selectable align={descriptionDirection === direction ? "start" : "end"}>
-          {description}
-        </AppText>
-      ) : null}
+      {description ? <UserText text={description} /> : null}
       <RowGroup>
         <ListRow
           leading={<Avatar name={seller.name} photoUrl={seller.photoUrl} size={40} />}

@@ -2,7 +2,6 @@ import type { ReactElement } from "react";
 import { type Control, useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import type { Place } from "@/api/generated";
 import { CategoryField } from "@/components/market/CategoryField";
 import { Field } from "@/components/ui/Field";
 import { ListRow } from "@/components/ui/ListRow";
@@ -13,10 +12,9 @@ import type { ListingFormValues } from "@/lib/listingForm";
 
 interface ListingFieldsProps {
   control: Control<ListingFormValues>;
-  defaultLocation: Place;
 }
 
-export function ListingFields({ control, defaultLocation }: ListingFieldsProps): ReactElement {
+export function ListingFields({ control }: ListingFieldsProps): ReactElement {
   const { t } = useTranslation();
   const pickPlace = usePlacePicker();
   const type = useWatch({ control, name: "type" });
@@ -25,12 +23,16 @@ export function ListingFields({ control, defaultLocation }: ListingFieldsProps):
     name: "category",
     rules: { required: t("market.form.categoryRequired") },
   });
-  const { field: locationField } = useController({ control, name: "location" });
-  const { label, lat, lng } = locationField.value ?? defaultLocation;
+  const location = useController({
+    control,
+    name: "location",
+    rules: { required: t("common.errors.required") },
+  });
 
   async function changeLocation(): Promise<void> {
-    const place = await pickPlace({ titleKey: "market.form.location", origin: { lat, lng } });
-    if (place) locationField.onChange(place);
+    const origin = location.field.value ?? undefined;
+    const place = await pickPlace({ titleKey: "market.form.location", origin });
+    if (place) location.field.onChange(place);
   }
 
   return (
@@ -77,9 +79,17 @@ export function ListingFields({ control, defaultLocation }: ListingFieldsProps):
         label={t("market.form.description")}
         placeholder={t(`market.form.descriptionPlaceholder.${type}`)}
       />
-      <Field label={t("market.form.location")} hint={t("market.form.locationHint")}>
+      <Field
+        label={t("market.form.location")}
+        hint={t("market.form.locationHint")}
+        error={location.fieldState.error?.message}
+      >
         <RowGroup>
-          <ListRow icon="location" title={label} onPress={changeLocation} />
+          <ListRow
+            icon="location"
+            title={location.field.value?.label ?? t("places.chooseArea")}
+            onPress={changeLocation}
+          />
         </RowGroup>
       </Field>
     </>

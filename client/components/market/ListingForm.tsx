@@ -12,7 +12,6 @@ import { Column } from "@/components/ui/Layout";
 import { ScrollScreen } from "@/components/ui/Screen";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { useListingPhotos } from "@/hooks/market/useListingPhotos";
-import { useBrowsePlace } from "@/hooks/places/useBrowseLocation";
 import { useIsOnline } from "@/hooks/useConnection";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
 import { restrictCategory } from "@/lib/listingFilters";
@@ -37,14 +36,13 @@ export function ListingForm({
 }: ListingFormProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const browsePlace = useBrowsePlace();
   const listingPhotos = useListingPhotos(form);
   const { field: typeField } = useController({ control: form.control, name: "type" });
   const { errors, isSubmitting } = form.formState;
 
   // The values are read after the uploads, which add the photo ids to them.
   const submitForm = useFormSubmit(form, () =>
-    listingPhotos.saveAfterUploads(() => onSubmit(buildListingBody(form.getValues(), browsePlace))),
+    listingPhotos.saveAfterUploads(() => onSubmit(buildListingBody(form.getValues()))),
   );
 
   function changeType(type: ListingType): void {
@@ -71,17 +69,17 @@ export function ListingForm({
 
   return (
     <ScrollScreen header={header} footer={footer} offlineMessage={offlineMessage}>
-      <Column gap="lg" style={isSubmitting && styles.locked}>
+      <Column gap="lg" style={isSubmitting && styles.disabled}>
         <SegmentedControl
           options={LISTING_TYPES.map((value) => ({ value, label: t(`market.types.${value}`) }))}
           value={typeField.value}
           onChange={changeType}
         />
         <ListingPhotosField {...listingPhotos} />
-        <ListingFields control={form.control} defaultLocation={browsePlace} />
+        <ListingFields control={form.control} />
       </Column>
     </ScrollScreen>
   );
 }
 
-const styles = StyleSheet.create({ locked: { pointerEvents: "none" } });
+const styles = StyleSheet.create({ disabled: { pointerEvents: "none" } });

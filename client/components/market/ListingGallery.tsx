@@ -20,7 +20,6 @@ import { radii, spacing } from "@/constants/theme";
 import { useIsSavingData } from "@/hooks/useConnection";
 import { useDirection } from "@/hooks/useLocale";
 import { createThemedStyles } from "@/hooks/useTheme";
-import { getThumbnailUrl } from "@/lib/listings";
 
 const PHOTO_ASPECT_RATIO = 1.15;
 
@@ -31,9 +30,9 @@ export function ListingGallery({ listing }: { listing: ListingPublic }): ReactEl
   const [width, setWidth] = useState(useWindowDimensions().width);
   const isSavingData = useIsSavingData();
   const [currentIndex, setCurrentIndex] = useState(0);
-  const { photoUrls } = listing;
+  const { photoUrls, thumbnailUrls } = listing;
   const illustration = CATEGORY_ILLUSTRATIONS[listing.category];
-  // Platforms disagree on right-to-left scroll offsets, so a left-to-right pager is flipped instead.
+  // Platforms disagree on right-to-left scroll offsets, so a left-to-right pager is mirrored instead.
   const mirrorStyle = useDirection() === "rtl" && styles.mirrored;
 
   if (photoUrls.length === 0) {
@@ -51,7 +50,7 @@ export function ListingGallery({ listing }: { listing: ListingPublic }): ReactEl
 
   function openViewer(initialIndex: number): void {
     const urls = photoUrls.map((url, index) =>
-      isSavingData && index !== initialIndex ? getThumbnailUrl(url) : url,
+      isSavingData && index !== initialIndex ? (thumbnailUrls[index] ?? url) : url,
     );
     navigation.navigate("PhotoViewer", { urls, initialIndex });
   }
@@ -78,7 +77,7 @@ export function ListingGallery({ listing }: { listing: ListingPublic }): ReactEl
               style={mirrorStyle}
             >
               <Photo
-                url={getThumbnailUrl(url)}
+                url={thumbnailUrls[index]}
                 placeholder={illustration}
                 style={[styles.photo, { width, height: width / PHOTO_ASPECT_RATIO }]}
               >

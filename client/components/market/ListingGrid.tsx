@@ -35,7 +35,7 @@ interface ListingGridProps {
 export function ListingGrid({ query, emptyState, header }: ListingGridProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isEmpty = query.data?.pages.every((page) => page.items.length === 0);
+  const hasListings = query.data?.pages.some((page) => page.items.length > 0);
   const postAction: ButtonProps = {
     label: t("market.post"),
     icon: "camera",
@@ -56,7 +56,8 @@ export function ListingGrid({ query, emptyState, header }: ListingGridProps): Re
         skeleton={<GridSkeleton />}
         emptyState={<StateView action={postAction} {...emptyState} />}
       />
-      {!isEmpty && <Button {...postAction} style={styles.postButton} />}
+      {/* The button would cover the action of an empty, error or offline state. */}
+      {(hasListings || query.isLoading) && <Button {...postAction} style={styles.postButton} />}
     </Column>
   );
 }

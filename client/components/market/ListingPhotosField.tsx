@@ -33,21 +33,22 @@ export function ListingPhotosField({
 
   async function choosePhotoAction(photo: FormPhoto, index: number): Promise<void> {
     const coverOption = {
-      value: makeCover,
+      value: "cover",
       title: t("market.photos.makeCover"),
       icon: "star",
     } as const;
     const removeOption = {
-      value: removePhoto,
+      value: "remove",
       title: t("photos.remove"),
       icon: "trash",
       tone: "danger",
     } as const;
-    const applyAction = await chooseOption({
+    const action = await chooseOption<"cover" | "remove">({
       title: t("market.photos.numbered", { number: index + 1 }),
       options: index === 0 ? [removeOption] : [coverOption, removeOption],
     });
-    applyAction?.(photo);
+    if (action === "cover") makeCover(photo);
+    if (action === "remove") removePhoto(photo);
   }
 
   return (

@@ -19,7 +19,7 @@ export function NearbyListingsCarousel(): ReactElement {
     .slice(0, CAROUSEL_ITEM_COUNT)
     .map((listing) => ({
       id: listing.id,
-      title: formatListingPrice(t, formatter, listing),
+      title: formatListingPrice(t, formatter, listing.price),
       subtitle: listing.title,
       photoUrl: listing.thumbnailUrl,
       placeholder: CATEGORY_ILLUSTRATIONS[listing.category],

@@ -16,6 +16,7 @@ export function OwnerFooter({ listing }: { listing: ListingPublic }): ReactEleme
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const sale = useMarkListingSold(listing.id);
+  const canMarkSold = listing.type === "item" && listing.status === "active";
 
   async function confirmSale(): Promise<void> {
     const isConfirmed = await confirmAction({
@@ -30,12 +31,12 @@ export function OwnerFooter({ listing }: { listing: ListingPublic }): ReactEleme
   return (
     <Row align="stretch">
       <Button
-        flex
+        flex={!canMarkSold}
         variant="outline"
         label={t("common.actions.edit")}
         onPress={() => navigation.navigate("EditListing", { listing })}
       />
-      {listing.type === "item" && listing.status === "active" && (
+      {canMarkSold && (
         <Button
           flex
           label={t("market.markSold.action")}

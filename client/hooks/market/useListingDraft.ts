@@ -1,6 +1,7 @@
 import { useEffect } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
 
+import { getErrorBody } from "@/api/errors";
 import {
   createListing,
   type ListingPublic,
@@ -11,6 +12,7 @@ import { useStoreListing } from "@/hooks/market/useListingMutations";
 import { useServices } from "@/hooks/useServices";
 import { createClientId } from "@/lib/clientId";
 import { EMPTY_FORM_VALUES, type ListingFormValues, listLocalUris } from "@/lib/listingForm";
+import { useBrowseLocationStore } from "@/stores/browseLocation";
 import { clearListingDraft, useListingDraftStore } from "@/stores/listingDraft";
 
 interface ListingDraft {
@@ -26,7 +28,7 @@ export function useListingDraft(): ListingDraft {
   const storeListing = useStoreListing();
   const hasDraft = useListingDraftStore((state) => state.values !== null);
   const form = useForm({
-    defaultValues: useListingDraftStore.getState().values ?? EMPTY_FORM_VALUES,
+    defaultValues: useListingDraftStore.getState().values ?? buildInitialValues(),
   });
 
   useEffect(
@@ -47,7 +49,12 @@ export function useListingDraft(): ListingDraft {
   }
 
   async function postDraft(body: ListingUpdate): Promise<ListingPublic> {
-    const listing = await sendListing(body);
+    const listing = await sendListing(body).catch((error: unknown) => {
+      if (getErrorBody(error)?.code !== "listing_removed") throw error;
+      // The listing of an earlier attempt has been removed, so its `clientId` is unusable.
+      useListingDraftStore.setState({ clientId: null });
+      return sendListing(body);
+    });
     storeListing(listing);
     deleteDraft();
     return listing;
@@ -55,10 +62,14 @@ export function useListingDraft(): ListingDraft {
 
   function discardDraft(): void {
     deleteDraft();
-    form.reset(EMPTY_FORM_VALUES);
+    form.reset(buildInitialValues());
   }
 
   return { form, hasDraft, postDraft, discardDraft };
+}
+
+function buildInitialValues(): ListingFormValues {
+  return { ...EMPTY_FORM_VALUES, location: useBrowseLocationStore.getState().place };
 }
 
 async function sendListing(body: ListingUpdate): Promise<ListingPublic> {

@@ -4,7 +4,6 @@ import {
   deleteListing,
   type GetListingResponse,
   type ListingPublic,
-  type ListingSummaryPublic,
   type ListingUpdate,
   markListingSold,
   type PageListingSummaryPublic,
@@ -39,10 +38,12 @@ function replaceListing(
   page: PageListingSummaryPublic,
   listing: GetListingResponse,
 ): PageListingSummaryPublic {
-  const items = page.items.flatMap<ListingSummaryPublic>((item) => {
-    if (item.id !== listing.id) return item;
-    return listing.status === "removed" ? [] : { ...listing, distanceKm: item.distanceKm };
-  });
+  if (listing.status === "removed") {
+    return { ...page, items: page.items.filter((item) => item.id !== listing.id) };
+  }
+  const items = page.items.map((item) =>
+    item.id === listing.id ? { ...listing, distanceKm: item.distanceKm } : item,
+  );
   return { ...page, items };
 }
 

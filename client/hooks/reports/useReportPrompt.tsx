@@ -5,14 +5,13 @@ import { ReportForm } from "@/components/reports/ReportForm";
 import { openSheet } from "@/stores/sheet";
 import { showToast } from "@/stores/toast";
 
-/** Returns a function that opens the report sheet, and resolves to true once a report is sent. */
-export function useReportPrompt(): (target: ReportTarget) => Promise<boolean> {
+/** Returns a function that opens the report sheet for `target`. */
+export function useReportPrompt(): (target: ReportTarget) => Promise<void> {
   const { t } = useTranslation();
   return async (target) => {
     const isSent = await openSheet<boolean>((close) => (
       <ReportForm target={target} onSent={() => close(true)} />
     ));
     if (isSent) showToast({ kind: "success", message: t("reports.sent") });
-    return isSent ?? false;
   };
 }

@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import type { AdminDriverPublic } from "@/api/generated";
+import { ReviewActions, ReviewNotice } from "@/components/admin/ApplicationReview";
 import { ContactRow } from "@/components/admin/ContactRow";
 import { DetailScreen } from "@/components/admin/DetailScreen";
-import { ReviewActions, ReviewNotice } from "@/components/admin/Review";
 import { Plate } from "@/components/jobs/Plate";
 import { AppPressable } from "@/components/ui/AppPressable";
 import { Illustration } from "@/components/ui/Illustration";

@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import type { AdminRestaurantDetailPublic, MenuItemPublic } from "@/api/generated";
+import { ReviewActions, ReviewNotice } from "@/components/admin/ApplicationReview";
 import { ContactRow, RestaurantPhoneRow } from "@/components/admin/ContactRow";
 import { DetailScreen } from "@/components/admin/DetailScreen";
-import { ReviewActions, ReviewNotice } from "@/components/admin/Review";
 import { Thumbnail } from "@/components/admin/Thumbnail";
 import { Card } from "@/components/ui/Card";
 import { Column } from "@/components/ui/Layout";
@@ -90,8 +90,9 @@ function RestaurantProfile({
 function MenuItems({ items }: { items: MenuItemPublic[] }): ReactElement {
   const { t } = useTranslation();
   const { formatRupees, joinParts } = useFormatter();
-  if (items.length === 0)
+  if (items.length === 0) {
     return <Notice tone="neutral" message={t("admin.restaurants.emptyMenu")} />;
+  }
   return (
     <Column>
       <SectionHeader title={t("tabs.menu")} />

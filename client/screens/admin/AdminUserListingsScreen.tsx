@@ -11,6 +11,7 @@ import { StackHeader } from "@/components/ui/ScreenHeader";
 import { StateView } from "@/components/ui/StateView";
 import { useAdminUserListings } from "@/hooks/admin/useUserQueries";
 import { useFormatter } from "@/hooks/useFormatter";
+import { formatListingPrice } from "@/lib/listings";
 import type { ScreenProps } from "@/navigation/types";
 
 export function AdminUserListingsScreen({
@@ -18,7 +19,7 @@ export function AdminUserListingsScreen({
   route,
 }: ScreenProps<"AdminUserListings">): ReactElement {
   const { t } = useTranslation();
-  const { formatRupees, joinParts } = useFormatter();
+  const formatter = useFormatter();
   const listings = useAdminUserListings(route.params.userId);
   return (
     <Screen
@@ -32,7 +33,7 @@ export function AdminUserListingsScreen({
             <ListRow
               leading={<Thumbnail url={thumbnailUrl} placeholder="parcel" />}
               title={title}
-              subtitle={joinParts(price !== null && formatRupees(price), locality)}
+              subtitle={formatter.joinParts(formatListingPrice(t, formatter, price), locality)}
               onPress={() => navigation.navigate("Listing", { listingId: id })}
             />
             <DecisionButton

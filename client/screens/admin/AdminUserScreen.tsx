@@ -10,13 +10,12 @@ import {
   UserStatistics,
 } from "@/components/admin/UserDetails";
 import { useProfile } from "@/hooks/account/useProfile";
-import { useContactName } from "@/hooks/admin/useContactName";
 import { useAdminUser } from "@/hooks/admin/useUserQueries";
+import { getContactName } from "@/lib/backOffice";
 import type { ScreenProps } from "@/navigation/types";
 
 export function AdminUserScreen({ route }: ScreenProps<"AdminUser">): ReactElement {
   const { t } = useTranslation();
-  const getName = useContactName();
   const query = useAdminUser(route.params.userId);
   const isOwnAccount = useProfile().id === route.params.userId;
   return (
@@ -29,7 +28,7 @@ export function AdminUserScreen({ route }: ScreenProps<"AdminUser">): ReactEleme
           <DecisionButton
             decision={user.isSuspended ? "reinstateUser" : "suspendUser"}
             targetId={user.id}
-            name={getName(user)}
+            name={getContactName(t, user)}
           />
         )
       }

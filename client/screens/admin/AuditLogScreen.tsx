@@ -11,10 +11,10 @@ import { Screen } from "@/components/ui/Screen";
 import { StackHeader } from "@/components/ui/ScreenHeader";
 import { StateView } from "@/components/ui/StateView";
 import type { Tone } from "@/constants/theme";
-import { useContactName } from "@/hooks/admin/useContactName";
 import type { Decision } from "@/hooks/admin/useDecision";
 import { useAuditLog } from "@/hooks/admin/useUserQueries";
 import { useFormatter } from "@/hooks/useFormatter";
+import { getContactName } from "@/lib/backOffice";
 import type { ScreenProps } from "@/navigation/types";
 
 interface ActionAppearance {
@@ -69,11 +69,10 @@ function AuditEntryRow({ entry }: { entry: AuditEntryPublic }): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { formatDateTime, joinParts } = useFormatter();
-  const getName = useContactName();
   const { decision, ...appearance } = ACTION_APPEARANCES[entry.action];
   const { affectedUser } = entry;
-  const subject = joinParts(affectedUser && getName(affectedUser), entry.detail);
-  const author = t("admin.audit.author", { name: getName(entry.admin) });
+  const subject = joinParts(affectedUser && getContactName(t, affectedUser), entry.detail);
+  const author = t("admin.audit.author", { name: getContactName(t, entry.admin) });
   return (
     <ListRow
       {...appearance}

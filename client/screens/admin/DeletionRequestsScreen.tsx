@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { AdminDeletionRequestPublic } from "@/api/generated";
+import { getServerTime } from "@/api/serverTime";
 import { CardList } from "@/components/admin/CardList";
 import { ContactRow } from "@/components/admin/ContactRow";
 import { DecisionButton } from "@/components/admin/DecisionButton";
@@ -12,10 +13,9 @@ import { Screen } from "@/components/ui/Screen";
 import { StackHeader } from "@/components/ui/ScreenHeader";
 import { StateView } from "@/components/ui/StateView";
 import { ValueRow } from "@/components/ui/ValueRow";
-import { useContactName } from "@/hooks/admin/useContactName";
-import { useDeletionDeadline } from "@/hooks/admin/useDeletionDeadline";
 import { useDeletionRequests } from "@/hooks/admin/useReviewQueries";
 import { useFormatter } from "@/hooks/useFormatter";
+import { describeDeletionDeadline, getContactName } from "@/lib/backOffice";
 
 export function DeletionRequestsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -43,13 +43,11 @@ export function DeletionRequestsScreen(): ReactElement {
 function DeletionRequestCard({ request }: { request: AdminDeletionRequestPublic }): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
-  const describeDeadline = useDeletionDeadline();
-  const getName = useContactName();
   return (
     <Card>
       <Column>
         <Row>
-          <Badge icon="time" {...describeDeadline(request.dueAt)} />
+          <Badge icon="time" {...describeDeletionDeadline(t, request.dueAt, getServerTime())} />
         </Row>
         <ContactRow contact={request} />
       </Column>
@@ -59,7 +57,7 @@ function DeletionRequestCard({ request }: { request: AdminDeletionRequestPublic 
         size="compact"
         decision="completeDeletion"
         targetId={request.id}
-        name={getName(request)}
+        name={getContactName(t, request)}
       />
     </Card>
   );

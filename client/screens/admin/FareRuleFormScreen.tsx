@@ -40,7 +40,7 @@ export function FareRuleFormScreen({
   const submitForm = useFormSubmit(form, async (values) => {
     await saveFareRule(rule.vehicleType, values);
     showToast({ kind: "success", message: t("admin.decisions.updateFareRule.done") });
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
   });
 
   return (

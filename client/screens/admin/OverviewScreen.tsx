@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { CardsSkeleton } from "@/components/admin/DetailScreen";
+import { CardsSkeleton } from "@/components/admin/CardsSkeleton";
 import { OverviewMetrics } from "@/components/admin/OverviewMetrics";
 import { WorkQueues } from "@/components/admin/WorkQueues";
 import { IconButton } from "@/components/ui/IconButton";

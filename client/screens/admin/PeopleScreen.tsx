@@ -16,8 +16,8 @@ import { TabHeader } from "@/components/ui/ScreenHeader";
 import { SearchField } from "@/components/ui/SearchField";
 import { StateView } from "@/components/ui/StateView";
 import { spacing } from "@/constants/theme";
-import { useContactName } from "@/hooks/admin/useContactName";
 import { useUserSearch } from "@/hooks/admin/useUserQueries";
+import { getContactName } from "@/lib/backOffice";
 import { formatPhone } from "@/lib/format";
 
 export function PeopleScreen(): ReactElement {
@@ -72,11 +72,10 @@ export function PeopleScreen(): ReactElement {
 function UserRow({ user }: { user: ContactPublic }): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const getName = useContactName();
   return (
     <ListRow
       leading={<Avatar name={user.name} photoUrl={user.photoUrl} />}
-      title={getName(user)}
+      title={getContactName(t, user)}
       subtitle={user.phone ? formatPhone(user.phone) : undefined}
       trailing={
         <View>

@@ -158,13 +158,13 @@ describe("a deletion request", () => {
     return api;
   }
 
-  it("is marked once its due date has passed", async () => {
+  it("is marked overdue once its due date has passed", async () => {
     await openDeletionRequests();
 
     expect(await screen.findByText("Overdue")).toBeOnTheScreen();
   });
 
-  it("leaves the list when it is completed", async () => {
+  it("is removed from the list when it is completed", async () => {
     await openDeletionRequests();
 
     await pressButton("Delete their data");

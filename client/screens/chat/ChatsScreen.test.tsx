@@ -1,19 +1,10 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { buildSubject, COUNTERPART, RIDE_SUBJECT } from "@tests/factories/chat";
-import { arrangeChat, openThread } from "@tests/support/chatApp";
-import { fillField, pressButton, pressControl } from "@tests/support/interactions";
-import { openScreen, renderApp, restartApp } from "@tests/support/renderApp";
-
-const LISTING_REFERENCE = { subject: { type: "listing", id: "listing-1" } } as const;
-
-async function openNewThread(chat = arrangeChat()) {
-  await renderApp(chat.device);
-  await openScreen("Thread", LISTING_REFERENCE);
-  await screen.findByText("Say salaam");
-  return chat;
-}
+import { COUNTERPART } from "@tests/factories/chat";
+import { arrangeChat, openNewThread, sendText } from "@tests/support/chatApp";
+import { pressButton, pressControl } from "@tests/support/interactions";
+import { renderApp, restartApp } from "@tests/support/renderApp";
 
 async function openChatsTab(chat = arrangeChat()) {
   chat.server.appendMessage({ text: "Salaam" });
@@ -21,11 +12,6 @@ async function openChatsTab(chat = arrangeChat()) {
   await pressControl("tab", /Chats/);
   await screen.findByText("Salaam");
   return chat;
-}
-
-async function sendText(text: string) {
-  await fillField("Message", text);
-  await pressButton("Send");
 }
 
 describe("Chats tab", () => {
@@ -64,73 +50,5 @@ describe("Chats tab", () => {
     expect(await screen.findByRole("button", { name: /First message/ })).toHaveTextContent(
       /Pending/,
     );
-  });
-});
-
-describe("writing", () => {
-  it("creates a thread with a quick reply", async () => {
-    const { api } = await openNewThread();
-
-    await pressButton("Last price?");
-
-    expect(await screen.findByLabelText("Sent")).toBeVisible();
-    expect(api.listRequests("POST /messages")).toMatchObject([
-      { body: { ...LISTING_REFERENCE, text: "Last price?" } },
-    ]);
-  });
-
-  it.each([
-    ["Yes, it is available", { isCustomer: false }],
-    ["What do you charge?", { subject: buildSubject({ listingType: "service" }) }],
-    ["I have arrived", { subject: RIDE_SUBJECT, isCustomer: false }],
-  ])("offers %p for its subject and side", async (expectedReply, overrides) => {
-    await openThread(arrangeChat(overrides));
-
-    expect(screen.getByRole("button", { name: expectedReply })).toBeVisible();
-  });
-
-  it("does not send blank text", async () => {
-    await openThread();
-
-    await fillField("Message", " \n ");
-
-    expect(screen.getByRole("button", { name: "Send" })).toBeDisabled();
-  });
-
-  it("keeps typed text after the user leaves the thread", async () => {
-    await openThread();
-    await fillField("Message", "Can I come at");
-
-    await pressButton("Back");
-    await openScreen("Thread", { threadId: "thread-1" });
-
-    expect(await screen.findByLabelText("Message")).toHaveDisplayValue("Can I come at");
-  });
-});
-
-describe("a rejected message", () => {
-  async function sendRejectedMessage() {
-    const chat = await openThread();
-    chat.api.setError("POST /messages", 403, { code: "chat_blocked", message: "Not allowed." });
-    await sendText("Hello");
-    await screen.findByText("Not allowed.");
-    return chat;
-  }
-
-  it("is sent by Retry", async () => {
-    const { api, server } = await sendRejectedMessage();
-    api.setResponse("POST /messages", (request) => server.handleSendRequest(request));
-
-    await pressButton("Retry");
-
-    expect(await screen.findByLabelText("Sent")).toBeVisible();
-  });
-
-  it("is removed by Delete", async () => {
-    await sendRejectedMessage();
-
-    await pressButton("Delete");
-
-    expect(screen.queryByText("Hello")).toBeNull();
   });
 });

@@ -3,7 +3,7 @@ import { Fragment, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { ThreadRow } from "@/components/chat/ThreadRow";
+import { ThreadRow, ThreadRowsSkeleton } from "@/components/chat/ThreadRow";
 import { Divider } from "@/components/ui/Divider";
 import { PagedList } from "@/components/ui/PagedList";
 import { Screen } from "@/components/ui/Screen";
@@ -34,6 +34,7 @@ export function ChatsScreen(): ReactElement {
         }
         renderItem={({ item }) => <ThreadRow thread={item} />}
         ItemSeparatorComponent={Divider}
+        skeleton={<ThreadRowsSkeleton />}
         emptyState={queuedThreads.length > 0 ? <View /> : <EmptyChats />}
       />
     </Screen>

@@ -31,32 +31,6 @@ describe("receiving", () => {
     expect(await screen.findByText("Missed")).toBeVisible();
   });
 
-  it("marks a message read only after the app returns to the foreground", async () => {
-    const { api, receiveMessage } = await openThread();
-    await act(async () => focusManager.setFocused(false));
-    await receiveMessage("Hello");
-    await screen.findByText("Hello");
-    const backgroundRequests = api.listRequests(READ_ROUTE);
-
-    await act(async () => focusManager.setFocused(true));
-
-    await waitFor(() => expect(api.listRequests(READ_ROUTE)[0]?.body).toEqual({ sequence: 2 }));
-    expect(backgroundRequests).toEqual([]);
-  });
-
-  it("marks a message read only after the thread regains focus", async () => {
-    const { api, receiveMessage } = await openThread();
-    await openScreen("BlockedPeople");
-    await receiveMessage("Hello");
-    await screen.findByText("Hello", { includeHiddenElements: true });
-    const unfocusedRequests = api.listRequests(READ_ROUTE);
-
-    await pressButton("Back");
-
-    await waitFor(() => expect(api.listRequests(READ_ROUTE)).toHaveLength(1));
-    expect(unfocusedRequests).toEqual([]);
-  });
-
   it("shows no toast about the open thread", async () => {
     const { device } = await openThread();
     const notification = buildNotification({ target: "thread", targetId: "thread-1" });
@@ -66,7 +40,7 @@ describe("receiving", () => {
     expect(screen.queryByText(notification.title)).toBeNull();
   });
 
-  it("writes Pashto right to left in the English interface", async () => {
+  it("displays Pashto right to left in the English interface", async () => {
     const { receiveMessage } = await openThread();
 
     await receiveMessage("500 روپۍ OK");
@@ -86,6 +60,43 @@ describe("receiving", () => {
     await openThread(chat);
 
     expect(screen.getAllByText(/^(Yesterday|Today)$/)).toHaveLength(2);
+  });
+});
+
+describe.each([
+  {
+    condition: "the app is in the background",
+    hideThread: () => act(async () => focusManager.setFocused(false)),
+    showThread: () => act(async () => focusManager.setFocused(true)),
+  },
+  {
+    condition: "another screen has the focus",
+    hideThread: () => openScreen("BlockedPeople"),
+    showThread: () => pressButton("Back"),
+  },
+])("a message received while $condition", ({ hideThread, showThread }) => {
+  beforeEach(() => focusManager.setFocused(true));
+
+  async function receiveHiddenMessage() {
+    const { api, receiveMessage } = await openThread();
+    await hideThread();
+    await receiveMessage("Hello");
+    await screen.findByText("Hello", { includeHiddenElements: true });
+    return api;
+  }
+
+  it("stays unread", async () => {
+    const api = await receiveHiddenMessage();
+
+    expect(api.listRequests(READ_ROUTE)).toEqual([]);
+  });
+
+  it("is marked read when the thread is visible again", async () => {
+    const api = await receiveHiddenMessage();
+
+    await showThread();
+
+    await waitFor(() => expect(api.listRequests(READ_ROUTE)[0]?.body).toEqual({ sequence: 2 }));
   });
 });
 

@@ -3,7 +3,8 @@ import { useTranslation } from "react-i18next";
 import { useKeyboardState } from "react-native-keyboard-controller";
 
 import type { ThreadHeaderPublic } from "@/api/generated";
-import { MessageList, MessagesSkeleton } from "@/components/chat/MessageList";
+import { MessageList } from "@/components/chat/MessageList";
+import { MessagesSkeleton } from "@/components/chat/MessagesSkeleton";
 import { SubjectBar } from "@/components/chat/SubjectBar";
 import { ThreadFooter } from "@/components/chat/ThreadFooter";
 import { ThreadMenuButton } from "@/components/chat/ThreadMenuButton";

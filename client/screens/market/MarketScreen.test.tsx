@@ -1,3 +1,4 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { Image } from "expo-image";
 
@@ -5,7 +6,7 @@ import type { ListingPublic } from "@/api/generated";
 import { buildProfile } from "@tests/factories/accounts";
 import { buildListing } from "@tests/factories/listings";
 import { fillField, pressButton } from "@tests/support/interactions";
-import { getCurrentRoute, openScreen, renderApp } from "@tests/support/renderApp";
+import { getCurrentRoute, openScreen, renderApp, restartApp } from "@tests/support/renderApp";
 import { arrangeSignedInUser } from "@tests/support/signedInApp";
 
 const OWN_LISTING = { sellerId: buildProfile().id };
@@ -63,11 +64,15 @@ describe("feed", () => {
     expect(await screen.findByText(listing.title)).toBeVisible();
   });
 
-  it("keeps its listings while offline", async () => {
-    const { device, listing } = await openMarket();
-    await pressButton("Back");
+  it("shows the cached listings after an offline restart", async () => {
+    const { api, device, listing } = await openMarket();
+    await waitFor(async () =>
+      expect(await AsyncStorage.getItem("rawan:queryCache")).toContain(listing.title),
+    );
+    api.setNetworkError("GET /listings");
     await act(async () => device.setNetworkState({ isConnected: false }));
 
+    await restartApp(device);
     await openScreen("Market");
 
     expect(await screen.findByText(listing.title)).toBeVisible();
@@ -85,7 +90,7 @@ describe("feed", () => {
     expect(await screen.findByText("Sold")).toBeVisible();
   });
 
-  it("drops a deleted listing without waiting for a refetch", async () => {
+  it("removes a deleted listing without waiting for a refetch", async () => {
     const { api } = await openListing(OWN_LISTING);
     api.setResponse("GET /listings", () => new Promise(() => {}));
     api.setResponse("DELETE /listings/listing-1", {});
@@ -118,6 +123,14 @@ describe("detail", () => {
     await pressButton("Photo 2");
 
     expect(getCurrentRoute()).toMatchObject({ name: "PhotoViewer", params: { initialIndex: 1 } });
+  });
+
+  it("aligns a description by its first letter", async () => {
+    const description = "One owner, papers complete. قیمت فائنل";
+
+    await openListing({ description });
+
+    expect(screen.getByText(description)).toHaveStyle({ textAlign: "left" });
   });
 
   it("offers a buyer none of the owner's actions", async () => {

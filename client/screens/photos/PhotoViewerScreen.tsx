@@ -30,7 +30,7 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<"PhotoViewe
       <View onLayout={({ nativeEvent }) => setScreenSize(nativeEvent.layout)} style={styles.screen}>
         <LightStatusBar />
         <Gallery
-          // A mounted gallery misplaces its photos when `rtl` changes.
+          // A mounted gallery keeps stale photo offsets when `rtl` changes.
           key={direction}
           data={urls}
           renderItem={(url) => <FullScreenPhoto url={url} screenSize={screenSize} />}
