@@ -1,15 +1,14 @@
-import { randomUUID } from "node:crypto";
-
 import type { Page } from "@playwright/test";
 
-import { QISSA_KHWANI, SADDAR } from "@tests/factories/places";
 import {
   clickButton,
   getButton,
   getVisibleText,
   test as baseTest,
 } from "@tests/support/browserFixtures";
-import { type DevServer, LOGIN_PHONES, type TestUser } from "@tests/support/devServer";
+import { type DevServer, LOGIN_PHONES } from "@tests/support/devServer";
+import { placeOrder } from "@tests/support/orderRequests";
+import { bookRide, setDriverOnline } from "@tests/support/rideActions";
 
 import { captureClickResult, captureFallbackStates, captureScreen } from "./capture";
 
@@ -37,47 +36,21 @@ async function submitReason(page: Page, reason: string, submitLabel: string) {
   await page.getByRole("button", { name: submitLabel }).last().click();
 }
 
-async function bookRide(customer: TestUser) {
-  const stops = { pickup: { ...SADDAR, note: "Outside the post office" }, dropoff: QISSA_KHWANI };
-  const [option] = (await customer.http.post("/rides/estimate", stops)).data.options;
-  const booking = {
-    ...stops,
-    clientId: randomUUID(),
-    vehicleType: option.vehicleType,
-    expectedFare: option.fareEstimate,
-  };
-  return (await customer.http.post("/rides", booking)).data;
+async function waitForToastToClose(page: Page, message: string) {
+  await getVisibleText(page, message).waitFor();
+  await getVisibleText(page, message).waitFor({ state: "hidden" });
 }
 
 async function createLiveJobs(server: DevServer) {
   const customer = await server.signIn(LOGIN_PHONES.customer);
   const driver = await server.signIn(LOGIN_PHONES.bikeDriver);
-  const vendor = await server.signIn(LOGIN_PHONES.vendor);
-  const now = new Date();
-  await driver.http.put("/drivers/me/availability", { online: true });
-  await driver.http.post("/drivers/me/locations", {
-    samples: [{ ...SADDAR, accuracyM: 5, recordedAt: now }],
-    sentAt: now,
-  });
-  const ride = await bookRide(customer);
+  await setDriverOnline(driver);
+  const rideId = await bookRide(customer, "bike");
   for (const action of ["accept", "arrive", "start"]) {
-    await driver.http.post(`/rides/${ride.id}/${action}`);
+    await driver.http.post(`/rides/${rideId}/${action}`);
   }
-  await bookRide(await server.createUser("Sahibzada Muhammad Asfandyar Khan"));
-
-  const [item] = (await vendor.http.get("/restaurants/me/menu")).data.items;
-  const cart = {
-    restaurantId: item.restaurantId,
-    lines: [{ itemId: item.id, qty: 4 }],
-    address: SADDAR,
-  };
-  const { total } = (await customer.http.post("/orders/quote", cart)).data;
-  await customer.http.post("/orders", {
-    ...cart,
-    clientId: randomUUID(),
-    note: "Less spicy, please",
-    expectedTotal: total,
-  });
+  await bookRide(await server.createUser("Sahibzada Muhammad Asfandyar Khan"), "car");
+  await placeOrder(customer, await server.signIn(LOGIN_PHONES.vendor));
 }
 
 /** The server's clock cannot be advanced, so this edits its responses. */
@@ -125,6 +98,7 @@ test("applications", async ({ adminPage: page }) => {
   await captureLoadedScreen(page, "Driving licence", "admin-driver");
   await captureClickResult(getButton(page, "Reject"), "admin-driver-reject");
   await submitReason(page, "Licence has expired", "Reject");
+  await waitForToastToClose(page, "Driver rejected");
   await captureLoadedScreen(page, "Rejected · ", "admin-driver-rejected");
   await page.reload();
 
@@ -159,6 +133,7 @@ test("fares, people and the audit log", async ({ adminPage: page }) => {
   await clickButton(page, /Sohail Yousafzai/);
   await captureClickResult(getButton(page, "Suspend account"), "admin-user-suspend");
   await submitReason(page, "Fraud", "Suspend account");
+  await waitForToastToClose(page, "Account suspended");
   await captureLoadedScreen(page, "Reinstate account", "admin-user");
   await clickButton(page, /^Listings/);
   await captureLoadedScreen(page, "Remove listing", "admin-user-listings");

@@ -1,10 +1,9 @@
-import { randomUUID } from "node:crypto";
-
-import { QISSA_KHWANI, SADDAR } from "@tests/factories/places";
 import { clickButton, getButton, getVisibleText, test } from "@tests/support/browserFixtures";
 import { attachPhoto, openThread, sendText } from "@tests/support/chatPage";
 import { postMessage, postService } from "@tests/support/chatRequests";
 import { LOGIN_PHONES } from "@tests/support/devServer";
+import { placeOrder } from "@tests/support/orderRequests";
+import { bookRide, setDriverOnline } from "@tests/support/rideActions";
 
 import { captureClickResult, captureFallbackStates, captureScreen } from "./capture";
 
@@ -88,39 +87,45 @@ test("blocks", async ({ openApp, server }) => {
   await captureScreen(page, "blocked-people-empty");
 });
 
-test.describe("with dispatch", () => {
-  test.use({ serverOptions: { hasWorker: true } });
+test("ride thread", async ({ openApp, server }) => {
+  const customer = await server.createUser();
+  const driver = await server.signIn(LOGIN_PHONES.bikeDriver);
+  await setDriverOnline(driver);
+  const rideId = await bookRide(customer, "bike");
+  await driver.http.post(`/rides/${rideId}/accept`);
+  await postMessage(driver, { subject: { type: "ride", id: rideId }, text: "I am on my way" });
+  const page = await openApp({ user: customer });
 
-  test("ride thread", async ({ openApp, server }) => {
-    const [customer, driver] = [
-      await server.createUser(),
-      await server.signIn(LOGIN_PHONES.carDriver),
-    ];
-    const driverPage = await openApp({ user: driver, mode: "driver" });
-    await clickButton(driverPage, "Go online");
-    await getVisibleText(driverPage, "You are online").waitFor();
-    const stops = { pickup: SADDAR, dropoff: QISSA_KHWANI };
-    const { options } = (await customer.http.post("/rides/estimate", stops)).data;
-    const booking = {
-      clientId: randomUUID(),
-      vehicleType: "car",
-      expectedFare: options[1].fareEstimate,
-    };
-    const { id } = (await customer.http.post("/rides", { ...booking, ...stops })).data;
-    await clickButton(driverPage, /^Accept/);
-    await clickButton(driverPage, "Chat");
-    const page = await openApp({ user: customer });
-    await clickButton(driverPage, "I am on my way");
-    await driverPage.getByRole("img", { name: "Sent" }).waitFor();
-    await captureScreen(driverPage, "thread-ride");
+  await clickButton(page, /Qissa Khwani/);
+  await getButton(page, "Chat").waitFor();
+  await captureScreen(page, "ride-chat-unread");
+  await clickButton(page, "Chat");
+  await clickButton(page, "I am at the pickup");
+  await page.getByRole("img", { name: "Sent" }).waitFor();
+  await captureScreen(page, "thread-ride");
+  await customer.http.post(`/rides/${rideId}/cancel`, {});
+  await getVisibleText(page, "This chat has ended").waitFor();
+  await captureScreen(page, "thread-read-only");
+});
 
-    await clickButton(page, /Qissa Khwani/);
-    await getButton(page, "Chat").waitFor();
-    await captureScreen(page, "ride-chat-unread");
-    await clickButton(page, "Chat");
-    await page.getByRole("textbox", { name: "Message" }).waitFor();
-    await customer.http.post(`/rides/${id}/cancel`, {});
-    await getVisibleText(page, "This chat has ended").waitFor();
-    await captureScreen(page, "thread-read-only");
-  });
+test("order thread", async ({ openApp, server }) => {
+  const customer = await server.createUser();
+  const vendor = await server.signIn(LOGIN_PHONES.vendor);
+  const orderId = await placeOrder(customer, vendor);
+  for (const action of ["accept", "self-deliver", "ready", "pick-up"]) {
+    await vendor.http.post(`/orders/${orderId}/${action}`);
+  }
+  await postMessage(vendor, { subject: { type: "order", id: orderId }, text: "کومه دروازه ده؟" });
+  const page = await openApp({ user: customer });
+
+  await openThread(page, /Gul Rehman/);
+  await attachPhoto(page);
+  await page.context().setOffline(true);
+  await sendText(page, "Beside this tap");
+  await captureScreen(page, "thread-order-pending-photo");
+  await page.context().setOffline(false);
+  await page.getByRole("img", { name: "Sent" }).waitFor();
+  await clickButton(page, "Open photo");
+  await getButton(page, "Close").waitFor();
+  await captureScreen(page, "thread-photo-viewer");
 });

@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 
 import { clickButton, getButton, getVisibleText, test } from "@tests/support/browserFixtures";
+import { postService } from "@tests/support/chatRequests";
 import { LOGIN_PHONES } from "@tests/support/devServer";
 
 import { captureClickResult, captureFallbackStates, captureScreen } from "./capture";
@@ -64,6 +65,7 @@ test.describe("with sample listings", () => {
     const page = await openApp({ user });
     await page.getByRole("tab", { name: "Account" }).click();
     await clickButton(page, "My listings");
+    await getButton(page, /Running shoes/).waitFor();
     await captureScreen(page, "my-listings");
     await clickButton(page, /Running shoes/);
     await captureScreen(page, "listing-sold");
@@ -91,6 +93,7 @@ test("empty marketplace and new listing", async ({ openApp, server }) => {
     permissions: { camera: "blocked", location: "blocked" },
   });
   await clickButton(page, "Market");
+  await getVisibleText(page, "Nothing for sale yet").waitFor();
   await captureScreen(page, "market-empty");
   await captureFallbackStates(page, "market", FEED_URL_PATTERN, () =>
     clickButton(page, "Vehicles"),
@@ -118,4 +121,32 @@ test("empty marketplace and new listing", async ({ openApp, server }) => {
   await getVisibleText(page, /never your address/).scrollIntoViewIfNeeded();
   await page.context().setOffline(true);
   await captureScreen(page, "listing-form-offline");
+});
+
+test("long names and large amounts", async ({ openApp, server }) => {
+  const seller = await server.createUser("Sahibzada Muhammad Asfandyar Khan Yousafzai");
+  await postService(seller, { price: null, priceNote: "After a visit" });
+  await postService(seller, {
+    category: "construction",
+    title: "Complete five marla house, grey structure and finishing, with all materials",
+    price: 10_000_000,
+    priceNote: "For two storeys, paid in six instalments",
+    serviceArea: "Hayatabad, Regi Model Town, University Town, Warsak Road and Charsadda Road",
+    description: "شل کاله تجربه لرو. نقشه، مواد او مزدوري ټول زمونږ په ذمه دي.",
+  });
+  const page = await openApp({ user: await server.createUser() });
+
+  await page.getByRole("tab", { name: "Account" }).click();
+  await clickButton(page, "My listings");
+  await getVisibleText(page, "You have no listings").waitFor();
+  await captureScreen(page, "my-listings-empty");
+  await clickButton(page, "Back");
+
+  await page.getByRole("tab", { name: "Home" }).click();
+  await clickButton(page, "Market");
+  await getButton(page, /five marla/).waitFor();
+  await captureScreen(page, "market-long-text");
+  await clickButton(page, /five marla/);
+  await getButton(page, "Chat").waitFor();
+  await captureScreen(page, "listing-long-text");
 });

@@ -1,11 +1,20 @@
 import { randomUUID } from "node:crypto";
 
-import type { ListingPublic, MessageCreate, MessageEvent, MessagePublic } from "@/api/generated";
+import type {
+  ListingCreate,
+  ListingPublic,
+  MessageCreate,
+  MessageEvent,
+  MessagePublic,
+} from "@/api/generated";
 import { SADDAR } from "@tests/factories/places";
 import type { TestUser } from "@tests/support/devServer";
 
 /** Posts a service, which needs no photo, as the subject of a thread. */
-export async function postService(seller: TestUser): Promise<ListingPublic> {
+export async function postService(
+  seller: TestUser,
+  overrides: Partial<ListingCreate> = {},
+): Promise<ListingPublic> {
   const response = await seller.http.post("/listings", {
     clientId: randomUUID(),
     type: "service",
@@ -14,6 +23,7 @@ export async function postService(seller: TestUser): Promise<ListingPublic> {
     price: 500,
     serviceArea: "Saddar",
     location: { lat: SADDAR.lat, lng: SADDAR.lng },
+    ...overrides,
   });
   return response.data;
 }
