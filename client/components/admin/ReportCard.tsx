@@ -52,7 +52,7 @@ export function ReportCard({ report }: { report: AdminReportPublic }): ReactElem
         <ContactRow contact={report.reporter} caption={t("admin.reports.reporter")} />
       </Column>
       {isOpen && (
-        <Row gap="sm">
+        <Row gap="sm" align="stretch">
           {listing && !isListingRemoved && (
             <DecisionButton flex size="compact" decision="removeListing" targetId={listing.id} />
           )}

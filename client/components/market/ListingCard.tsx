@@ -7,7 +7,6 @@ import type { ListingSummaryPublic } from "@/api/generated";
 import { AppPressable } from "@/components/ui/AppPressable";
 import { AppText } from "@/components/ui/AppText";
 import { Badge } from "@/components/ui/Badge";
-import { Row } from "@/components/ui/Layout";
 import { Photo } from "@/components/ui/Photo";
 import { CATEGORY_ILLUSTRATIONS } from "@/constants/listings";
 import { spacing } from "@/constants/theme";
@@ -30,14 +29,12 @@ export function ListingCard({ listing }: { listing: ListingSummaryPublic }): Rea
           {listing.type === "service" && <Badge tone="overlay" label={t("market.types.service")} />}
         </View>
       </Photo>
-      <Row gap="xs">
-        <AppText variant="label" numberOfLines={1} style={styles.price}>
-          {formatListingPrice(t, formatter, listing.price)}
-        </AppText>
-        <AppText variant="caption" color="textSecondary" numberOfLines={1} flex>
+      <AppText variant="label">{formatListingPrice(t, formatter, listing.price)}</AppText>
+      {listing.priceNote ? (
+        <AppText variant="caption" color="textSecondary" numberOfLines={1}>
           {listing.priceNote}
         </AppText>
-      </Row>
+      ) : null}
       <AppText variant="small" numberOfLines={1}>
         {listing.title}
       </AppText>
@@ -51,5 +48,4 @@ export function ListingCard({ listing }: { listing: ListingSummaryPublic }): Rea
 const styles = StyleSheet.create({
   photo: { aspectRatio: 1.15, marginBottom: spacing.xs },
   badge: { position: "absolute", top: spacing.sm, start: spacing.sm },
-  price: { flexShrink: 1 },
 });

@@ -24,7 +24,7 @@ export function ListingDetails({ listing }: { listing: ListingPublic }): ReactEl
   return (
     <Column gap="lg" style={styles.panel}>
       {listing.status === "sold" && <Notice icon="pricetag" message={t("market.detail.sold")} />}
-      <Column>
+      <Column gap="sm">
         <Row wrap gap="sm" align="baseline">
           <AppText variant="largeTitle">{formatListingPrice(t, formatter, listing.price)}</AppText>
           {priceNote ? (
