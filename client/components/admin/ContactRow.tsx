@@ -3,12 +3,11 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { ContactPublic } from "@/api/generated";
+import { CallButton } from "@/components/jobs/CallButton";
 import { Avatar } from "@/components/ui/Avatar";
-import { IconButton } from "@/components/ui/IconButton";
 import { Column, Row } from "@/components/ui/Layout";
 import { ListRow } from "@/components/ui/ListRow";
 import { useFormatter } from "@/hooks/useFormatter";
-import { useLinks } from "@/hooks/useLinks";
 import { getContactName } from "@/lib/backOffice";
 import { formatPhone } from "@/lib/format";
 
@@ -37,31 +36,19 @@ export function ContactRow({ contact, caption }: ContactRowProps): ReactElement 
           onPress={() => navigate("AdminUser", { userId: contact.id })}
         />
       </Column>
-      {contact.phone ? <CallButton name={name} phone={contact.phone} /> : null}
+      <CallButton label={t("admin.call", { name })} phone={contact.phone} />
     </Row>
   );
 }
 
 export function RestaurantPhoneRow({ name, phone }: { name: string; phone: string }): ReactElement {
+  const { t } = useTranslation();
   return (
     <ListRow
       icon="storefront"
       title={name}
       subtitle={formatPhone(phone)}
-      trailing={<CallButton name={name} phone={phone} />}
-    />
-  );
-}
-
-export function CallButton({ name, phone }: { name: string; phone: string }): ReactElement {
-  const { t } = useTranslation();
-  const { openDialer } = useLinks();
-  return (
-    <IconButton
-      variant="tinted"
-      icon="call"
-      label={t("admin.call", { name })}
-      onPress={() => openDialer(phone)}
+      trailing={<CallButton label={t("admin.call", { name })} phone={phone} />}
     />
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import type { AdminUserPublic } from "@/api/generated";
 import { getServerTime } from "@/api/serverTime";
-import { CallButton } from "@/components/admin/ContactRow";
+import { CallButton } from "@/components/jobs/CallButton";
 import { AppText } from "@/components/ui/AppText";
 import { Avatar } from "@/components/ui/Avatar";
 import { Badge } from "@/components/ui/Badge";
@@ -33,7 +33,7 @@ export function UserHeading({ user }: UserProps): ReactElement {
           <AppText variant="title">{name}</AppText>
           {user.phone ? <AppText color="textSecondary">{formatPhone(user.phone)}</AppText> : null}
         </Column>
-        {user.phone ? <CallButton name={name} phone={user.phone} /> : null}
+        <CallButton label={t("admin.call", { name })} phone={user.phone} />
       </Row>
       <Row wrap gap="sm">
         {user.roles.map((role) => (
