@@ -118,7 +118,7 @@ test("empty marketplace and new listing", async ({ openApp, server }) => {
   await clickButton(page, "Retry");
 
   await page.getByRole("tab", { name: "Service" }).click();
-  await getVisibleText(page, /never your address/).scrollIntoViewIfNeeded();
+  await getButton(page, "Choose your area").scrollIntoViewIfNeeded();
   await page.context().setOffline(true);
   await captureScreen(page, "listing-form-offline");
 });
