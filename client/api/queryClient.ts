@@ -1,4 +1,10 @@
-import { MutationCache, type Query, QueryClient, replaceEqualDeep } from "@tanstack/react-query";
+import {
+  MutationCache,
+  notifyManager,
+  type Query,
+  QueryClient,
+  replaceEqualDeep,
+} from "@tanstack/react-query";
 
 import { getErrorBody, getErrorMessage, isTimeoutError } from "@/api/errors";
 import { showToast } from "@/stores/toast";
@@ -14,6 +20,10 @@ const STALE_TIME_MS = 30_000;
 
 /** Options of a mutation whose screen shows the error itself, in place of the default toast. */
 export const INLINE_ERROR_OPTIONS = { meta: { hasInlineError: true } };
+
+// The default scheduler is a timer. Android pauses timers in the background, where a new offer or
+// order must still ring.
+notifyManager.setScheduler(queueMicrotask);
 
 export const queryClient = new QueryClient({
   defaultOptions: {

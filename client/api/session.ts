@@ -1,4 +1,10 @@
-import { revokeSession, type SignInResult, unregisterPushToken } from "@/api/generated";
+import { getCachedAssignment } from "@/api/driverAssignment";
+import {
+  revokeSession,
+  type SignInResult,
+  unregisterPushToken,
+  updateDriverAvailability,
+} from "@/api/generated";
 import { queryClient } from "@/api/queryClient";
 import { persistOptions } from "@/api/queryPersistence";
 import type { AppServices } from "@/services/types";
@@ -34,6 +40,9 @@ export async function endSession(services: AppServices): Promise<void> {
 }
 
 export async function signOut(services: AppServices): Promise<void> {
+  if (getCachedAssignment()?.online) {
+    await updateDriverAvailability({ ...SIGN_OUT_REQUEST_OPTIONS, body: { online: false } });
+  }
   // Signing out also works offline; the server's session then ends at its expiry.
   await unregisterPushToken(SIGN_OUT_REQUEST_OPTIONS);
   await revokeSession(SIGN_OUT_REQUEST_OPTIONS);

@@ -11,9 +11,9 @@ function getFormatter(locale: Locale = "en") {
 }
 
 it.each([
-  ["en", "Rs 1,250"],
-  ["ur", "1,250 روپے"],
-  ["ps", "1,250 روپۍ"],
+  ["en", "Rs\u00A01,250"],
+  ["ur", "1,250\u00A0روپے"],
+  ["ps", "1,250\u00A0روپۍ"],
 ] as const)("formats an amount in %s", (locale, expected) => {
   expect(getFormatter(locale).formatRupees(1250)).toBe(expected);
 });

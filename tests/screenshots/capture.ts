@@ -54,8 +54,10 @@ export async function captureFallbackStates(
   await captureScreen(page, `${name}-loading`);
 
   failRequests();
-  await page.getByRole("button", { name: "Retry" }).first().waitFor();
-  await captureScreen(page, `${name}-error`);
+  // A change of language refetches, which shows the skeleton again.
+  await captureScreen(page, `${name}-error`, () =>
+    expect(page.getByRole("progressbar")).toHaveCount(0),
+  );
 
   await page.context().setOffline(true);
   await captureScreen(page, `${name}-offline`);

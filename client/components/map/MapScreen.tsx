@@ -47,8 +47,8 @@ export function MapScreen({
         </Row>
         <OfflineBanner />
         {isMapHidden ? (
-          <ScrollView contentContainerStyle={styles.dataSaver}>
-            {dataSaverCard}
+          <>
+            <ScrollView contentContainerStyle={styles.dataSaver}>{dataSaverCard}</ScrollView>
             <Button
               variant="link"
               size="compact"
@@ -56,7 +56,7 @@ export function MapScreen({
               label={t("places.showMap")}
               onPress={() => setIsMapRequested(true)}
             />
-          </ScrollView>
+          </>
         ) : (
           <View style={styles.cornerControl}>{cornerControl}</View>
         )}
@@ -76,7 +76,7 @@ export function MapScreen({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  screen: { flex: 1, backgroundColor: colors.primaryTint },
+  screen: { flex: 1, backgroundColor: colors.background },
   // The map ends just under the panel's corners, so its camera needs no padding for the panel.
   mapArea: { flex: 1, marginBottom: -radii.sheet, paddingBottom: radii.sheet },
   topControls: {

@@ -67,6 +67,16 @@ describe("availability", () => {
     expect(await screen.findByText(/You were set offline/)).toBeVisible();
   });
 
+  it("sets a driver who signs out offline", async () => {
+    const { assignment } = await renderWaitingDriver();
+    await openScreen("Settings");
+    await pressButton("Sign out");
+
+    await pressButton("Sign out");
+
+    await waitFor(() => expect(assignment.online).toBe(false));
+  });
+
   it("shows a suspended driver the reason instead of the toggle", async () => {
     const profile = buildDriverProfile({ status: "suspended", statusReason: "Unsafe driving" });
 
