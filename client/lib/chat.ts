@@ -18,6 +18,16 @@ export function getThreadKey({ subject, counterpart }: ThreadHeaderPublic): stri
   return `${subject.id}:${counterpart.id}`;
 }
 
+/** A message queued without a thread id goes to its subject's current thread, whoever that is with. */
+export function isAddressedToThread(
+  queuedHeader: ThreadHeaderPublic,
+  header: ThreadHeaderPublic,
+): boolean {
+  return queuedHeader.id
+    ? queuedHeader.id === header.id
+    : queuedHeader.subject.id === header.subject.id;
+}
+
 export function getSubjectReference({ subject }: ThreadHeaderPublic): SubjectReference {
   return { type: subject.type, id: subject.id };
 }

@@ -4,8 +4,7 @@ import { useTranslation } from "react-i18next";
 import type { ThreadHeaderPublic } from "@/api/generated";
 import { IconButton } from "@/components/ui/IconButton";
 import { chooseOption } from "@/components/ui/sheets/chooseOption";
-import { confirmAction } from "@/components/ui/sheets/confirmAction";
-import { useSetBlocked } from "@/hooks/chat/useBlocks";
+import { useBlockPrompt, useSetBlocked } from "@/hooks/chat/useBlocks";
 import { useReportPrompt } from "@/hooks/reports/useReportPrompt";
 
 export function ThreadMenuButton({ header }: { header: ThreadHeaderPublic }): ReactElement {
@@ -13,15 +12,7 @@ export function ThreadMenuButton({ header }: { header: ThreadHeaderPublic }): Re
   const { counterpart, isBlockedByMe } = header;
   const { mutate: setBlocked } = useSetBlocked(counterpart.id);
   const promptForReport = useReportPrompt();
-
-  async function confirmBlock(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: t("chat.block.title"),
-      message: t("chat.block.message"),
-      confirmLabel: t("chat.block.action"),
-    });
-    if (isConfirmed) setBlocked(true);
-  }
+  const confirmBlock = useBlockPrompt(counterpart.id);
 
   async function openMenu(): Promise<void> {
     const action = await chooseOption<"report" | "block" | "unblock">({

@@ -3,8 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { ListRow } from "@/components/ui/ListRow";
 import { RowGroup } from "@/components/ui/RowGroup";
-import { confirmAction } from "@/components/ui/sheets/confirmAction";
-import { useBlockedUsers, useSetBlocked } from "@/hooks/chat/useBlocks";
+import { useBlockedUsers, useBlockPrompt, useSetBlocked } from "@/hooks/chat/useBlocks";
 import { useReportPrompt } from "@/hooks/reports/useReportPrompt";
 import { useLinks } from "@/hooks/useLinks";
 import { useServiceInfo } from "@/hooks/useServiceInfo";
@@ -53,15 +52,7 @@ function BlockRow({ userId, counterpartRole }: BlockRowProps): ReactElement {
   const { t } = useTranslation();
   const { mutate: setBlocked } = useSetBlocked(userId);
   const blockedUsers = useBlockedUsers().data?.pages.flatMap((page) => page.items);
-
-  async function confirmBlock(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: t("chat.block.title"),
-      message: t("chat.block.message"),
-      confirmLabel: t("chat.block.action"),
-    });
-    if (isConfirmed) setBlocked(true);
-  }
+  const confirmBlock = useBlockPrompt(userId);
 
   if (blockedUsers?.some((user) => user.id === userId)) {
     return (

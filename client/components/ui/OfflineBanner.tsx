@@ -41,6 +41,7 @@ const useStyles = createThemedStyles((colors) => ({
     marginHorizontal: spacing.lg,
     marginVertical: spacing.xs,
     paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.xs,
     borderRadius: radii.pill,
     backgroundColor: colors.offline,
   },

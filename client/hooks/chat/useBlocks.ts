@@ -1,8 +1,10 @@
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
 
 import { type BlockedUserPublic, blockUser, unblockUser } from "@/api/generated";
 import { listBlockedUsersInfiniteOptions } from "@/api/generated/@tanstack/react-query.gen";
 import { invalidateTags } from "@/api/queryClient";
+import { confirmAction } from "@/components/ui/sheets/confirmAction";
 import { type PagedQuery, usePagedQuery } from "@/hooks/usePagedQuery";
 
 export function useBlockedUsers(): PagedQuery<BlockedUserPublic> {
@@ -16,4 +18,18 @@ export function useSetBlocked(userId: string): UseMutationResult<unknown, Error,
     mutationFn: (isBlocked: boolean) => (isBlocked ? blockUser(request) : unblockUser(request)),
     onSuccess: () => invalidateTags("chat", "reports"),
   });
+}
+
+/** Returns a function that blocks `userId` after a confirmation. */
+export function useBlockPrompt(userId: string): () => Promise<void> {
+  const { t } = useTranslation();
+  const { mutate: setBlocked } = useSetBlocked(userId);
+  return async () => {
+    const isConfirmed = await confirmAction({
+      title: t("chat.block.title"),
+      message: t("chat.block.message"),
+      confirmLabel: t("chat.block.action"),
+    });
+    if (isConfirmed) setBlocked(true);
+  };
 }

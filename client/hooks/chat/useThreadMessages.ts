@@ -4,7 +4,7 @@ import { useShallow } from "zustand/react/shallow";
 import type { MessagePublic, ThreadHeaderPublic } from "@/api/generated";
 import { listMessagesInfiniteOptions } from "@/api/generated/@tanstack/react-query.gen";
 import { type PagedQuery, usePagedQuery } from "@/hooks/usePagedQuery";
-import { getThreadKey, isOwnMessage } from "@/lib/chat";
+import { isAddressedToThread, isOwnMessage } from "@/lib/chat";
 import { type QueuedMessage, useMessageQueueStore } from "@/stores/messageQueue";
 
 /** A stored or queued message, as a thread displays it. */
@@ -25,10 +25,9 @@ export interface ThreadMessages {
 }
 
 export function useQueuedMessages(header: ThreadHeaderPublic): QueuedMessage[] {
-  const threadKey = getThreadKey(header);
   return useMessageQueueStore(
     useShallow(({ messages }) =>
-      messages.filter((message) => getThreadKey(message.header) === threadKey),
+      messages.filter((message) => isAddressedToThread(message.header, header)),
     ),
   );
 }

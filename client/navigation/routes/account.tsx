@@ -10,6 +10,8 @@ import { MapPickerScreen } from "@/screens/places/MapPickerScreen";
 import { PlaceSearchScreen } from "@/screens/places/PlaceSearchScreen";
 import { SavedPlaceFormScreen } from "@/screens/places/SavedPlaceFormScreen";
 import { SavedPlacesScreen } from "@/screens/places/SavedPlacesScreen";
+import { AboutScreen } from "@/screens/privacy/AboutScreen";
+import { DataDeletionScreen } from "@/screens/privacy/DataDeletionScreen";
 
 export const homeTab: TabDefinition = {
   name: "Home",
@@ -32,6 +34,8 @@ export const accountRoutes = (
     <Stack.Screen name="Notifications" component={NotificationsScreen} />
     <Stack.Screen name="Settings" component={SettingsScreen} />
     <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+    <Stack.Screen name="DataDeletion" component={DataDeletionScreen} />
+    <Stack.Screen name="About" component={AboutScreen} />
     <Stack.Screen name="SavedPlaces" component={SavedPlacesScreen} />
     <Stack.Screen name="SavedPlaceForm" component={SavedPlaceFormScreen} />
     <Stack.Screen name="PlaceSearch" component={PlaceSearchScreen} />

@@ -16,8 +16,6 @@ import { FareRulesScreen } from "@/screens/admin/FareRulesScreen";
 import { LiveJobsScreen } from "@/screens/admin/LiveJobsScreen";
 import { OverviewScreen } from "@/screens/admin/OverviewScreen";
 import { PeopleScreen } from "@/screens/admin/PeopleScreen";
-import { AboutScreen } from "@/screens/privacy/AboutScreen";
-import { DataDeletionScreen } from "@/screens/privacy/DataDeletionScreen";
 
 export const adminTabs: TabDefinition[] = [
   {
@@ -58,7 +56,5 @@ export const adminRoutes = (
     <Stack.Screen name="FareRuleForm" component={FareRuleFormScreen} />
     <Stack.Screen name="DeletionRequests" component={DeletionRequestsScreen} />
     <Stack.Screen name="AuditLog" component={AuditLogScreen} />
-    <Stack.Screen name="DataDeletion" component={DataDeletionScreen} />
-    <Stack.Screen name="About" component={AboutScreen} />
   </>
 );
