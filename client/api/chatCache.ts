@@ -36,13 +36,16 @@ const CHAT_QUERY_KEY = [{ tags: ["chat"] }];
 // A default, because an event can create a thread's history before any screen has queried it.
 queryClient.setQueryDefaults(CHAT_QUERY_KEY, PERSISTED_QUERY_OPTIONS);
 
-export function storeMessage({ message, thread }: MessageEvent): void {
+export function storeMessage({ message, thread, isRepeat }: MessageEvent): void {
   insertMessage(message);
   storeThread(thread);
   updateQuery<Pages<ThreadPublic>>(listThreadsInfiniteQueryKey(), (threads) =>
     prependItem(threads, listItems(threads).find(({ id }) => id === thread.id) ?? thread),
   );
-  if (!isOwnMessage(message, thread)) {
+  if (isOwnMessage(message, thread)) return;
+  if (isRepeat) {
+    void restartQuery(countUnreadMessagesQueryKey());
+  } else {
     updateQuery<UnreadCount>(countUnreadMessagesQueryKey(), ({ count }) => ({ count: count + 1 }));
   }
 }

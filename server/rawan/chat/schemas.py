@@ -95,3 +95,4 @@ class MessageEvent(Schema):
 
     message: MessagePublic
     thread: ThreadPublic
+    is_repeat: bool = Field(default=False, description="An earlier event may have carried it")

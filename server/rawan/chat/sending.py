@@ -30,21 +30,31 @@ async def send_message(transaction: Transaction, user: User, values: MessageCrea
         select(Message).where(Message.sender_id == user.id, Message.client_id == values.client_id)
     )
     if stored_message is not None:
-        thread = await load_thread(transaction, user, stored_message.thread_id)
-        return MessageEvent(message=build_message_public(stored_message), thread=thread)
+        # The first attempt's process may have died between its commit and its events.
+        return await _emit_message(
+            transaction, build_message_public(stored_message), is_repeat=True
+        )
 
     thread = await _load_writable_thread(transaction, user, values)
     await _check_rate_limit(transaction, user)
     message = build_message_public(await _append_message(transaction, user, thread.id, values))
+    event = await _emit_message(transaction, message, is_repeat=False)
+    await _notify_recipient(transaction, user, thread.counterpart.id, message)
+    return event
 
+
+async def _emit_message(
+    transaction: Transaction, message: MessagePublic, *, is_repeat: bool
+) -> MessageEvent:
+    """Emit `message` to both members, and return the sender's event."""
+    views = await load_thread_by_member(transaction, message.thread_id)
     events = {
-        member_id: MessageEvent(message=message, thread=view)
-        for member_id, view in (await load_thread_by_member(transaction, thread.id)).items()
+        member_id: MessageEvent(message=message, thread=view, is_repeat=is_repeat)
+        for member_id, view in views.items()
     }
     for member_id, event in events.items():
         transaction.events.emit_to_user(member_id, "message:new", event)
-    await _notify_recipient(transaction, user, thread.counterpart.id, message)
-    return events[user.id]
+    return events[message.sender_id]
 
 
 async def _load_writable_thread(

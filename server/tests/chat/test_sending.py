@@ -44,6 +44,16 @@ async def test_client_id_is_scoped_to_the_sender(customer, seller, thread_id):
     assert reply["id"] != message["id"]
 
 
+async def test_retry_is_emitted_as_a_repeat(customer, seller, thread_id, socket_events):
+    fields = {"clientId": str(uuid4()), "threadId": thread_id}
+    await send_message(customer, **fields)
+
+    await send_message(customer, **fields)
+
+    events = socket_events.list_payloads(seller, "message:new")
+    assert [event["isRepeat"] for event in events] == [False, True]
+
+
 async def test_retry_after_a_block_returns_the_stored_message(customer, seller, thread_id):
     message = await send_message(customer, threadId=thread_id)
     await seller.put(f"/blocks/{customer.id}")
@@ -59,7 +69,7 @@ async def test_each_member_receives_the_message_with_their_own_thread(
     for member in (customer, seller):
         thread = get_json(await member.get(f"/threads/{message['threadId']}"))
         payloads = socket_events.list_payloads(member, "message:new")
-        assert payloads == [{"message": message, "thread": thread}]
+        assert payloads == [{"message": message, "thread": thread, "isRepeat": False}]
 
 
 async def test_retried_message_notifies_the_recipient_once(
