@@ -57,7 +57,7 @@ export function ListingGallery({ listing }: { listing: ListingPublic }): ReactEl
 
   return (
     <View onLayout={handleLayout}>
-      <View style={[styles.pager, mirrorStyle]}>
+      <View style={[{ direction: "ltr" }, mirrorStyle]}>
         <ScrollView
           horizontal
           pagingEnabled
@@ -99,7 +99,6 @@ export function ListingGallery({ listing }: { listing: ListingPublic }): ReactEl
 // The details panel overlaps the gallery's bottom edge by `radii.card`.
 const useStyles = createThemedStyles((colors) => ({
   placeholder: { height: 220, paddingBottom: radii.card, backgroundColor: colors.primaryTint },
-  pager: { direction: "ltr" },
   mirrored: { transform: [{ scaleX: -1 }] },
   photo: { borderRadius: 0 },
   counter: { position: "absolute", end: spacing.lg, bottom: radii.card + spacing.md },

@@ -53,7 +53,7 @@ export function DeleteListingButton({ listing }: { listing: ListingPublic }): Re
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const deletion = useDeleteListing(listing);
+  const deletion = useDeleteListing(listing, handleDeleted);
 
   function handleDeleted(): void {
     showToast({ kind: "success", message: t("market.delete.done") });
@@ -66,7 +66,7 @@ export function DeleteListingButton({ listing }: { listing: ListingPublic }): Re
       message: t("market.delete.message"),
       confirmLabel: t("market.delete.confirm"),
     });
-    if (isConfirmed) deletion.mutate(undefined, { onSuccess: handleDeleted });
+    if (isConfirmed) deletion.mutate();
   }
 
   return (

@@ -22,14 +22,14 @@ export function RideRatingView({ ride }: { ride: RidePublic }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [rating, setRating] = useState(0);
-  const submission = useRateRide(ride.id);
+  const submission = useRateRide(ride.id, handleRated);
   const driverName = ride.driver?.name || t("common.deletedUser");
   const title = t("rides.rating.title");
   useAnnouncement(title);
 
   function handleRated(): void {
     showToast({ kind: "success", message: t("rides.rating.thanks") });
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
   }
 
   return (
@@ -43,7 +43,7 @@ export function RideRatingView({ ride }: { ride: RidePublic }): ReactElement {
             label={t("rides.rating.submit")}
             disabled={rating === 0}
             isLoading={submission.isPending}
-            onPress={() => submission.mutate(rating, { onSuccess: handleRated })}
+            onPress={() => submission.mutate(rating)}
           />
         </Row>
       }

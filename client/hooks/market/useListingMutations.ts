@@ -66,13 +66,17 @@ export function useMarkListingSold(listingId: string): UseMutationResult<unknown
   });
 }
 
-export function useDeleteListing({
-  id,
-  title,
-}: ListingPublic): UseMutationResult<unknown, Error, void> {
+/** Storing the removed listing unmounts the caller, so a callback of `mutate` would not run. */
+export function useDeleteListing(
+  { id, title }: ListingPublic,
+  onDeleted: () => void,
+): UseMutationResult<unknown, Error, void> {
   const storeListing = useStoreListing();
   return useMutation({
     mutationFn: () => deleteListing({ path: { listing_id: id } }),
-    onSuccess: () => storeListing({ id, title, status: "removed" }),
+    onSuccess: () => {
+      storeListing({ id, title, status: "removed" });
+      onDeleted();
+    },
   });
 }

@@ -89,15 +89,24 @@ export function useCloseOverdueRide(rideId: string): UseMutationResult<void, Err
   return useRideMutation(() => closeOverdueRide({ path: { ride_id: rideId } }));
 }
 
-export function useRateRide(rideId: string): UseMutationResult<void, Error, number> {
-  return useRideMutation((rating) => rateRide({ path: { ride_id: rideId }, body: { rating } }));
+/** Storing the rated ride unmounts the caller, so a callback of `mutate` would not run. */
+export function useRateRide(
+  rideId: string,
+  onRated: () => void,
+): UseMutationResult<void, Error, number> {
+  return useRideMutation(
+    (rating) => rateRide({ path: { ride_id: rideId }, body: { rating } }),
+    onRated,
+  );
 }
 
 function useRideMutation<Input>(
   sendRequest: (input: Input) => Promise<{ data: RidePublic }>,
+  onSuccess?: () => void,
 ): UseMutationResult<void, Error, Input> {
   return useMutation({
     mutationFn: async (input) => storeRide((await sendRequest(input)).data),
+    onSuccess,
     // A rejected transition means that the cached ride is out of date.
     onError: () => void invalidateTags("rides"),
   });
