@@ -14,7 +14,7 @@ CITY_DUPLICATE_RADIUS_KM = 15
 
 
 def build_identity_keys(place: PlaceRecord) -> set[str]:
-    return {build_name_key(name).loose_letters for name in place.primary_names}
+    return {build_name_key(name).collapsed_letters for name in place.primary_names}
 
 
 def is_duplicate(place: PlaceRecord, other: PlaceRecord) -> bool:

@@ -28,11 +28,11 @@ class NameKey(NamedTuple):
     # The search key without spaces. Typos are counted in this spelling.
     letters: str
     # The search key with each doubled letter written once.
-    loose_text: str
+    collapsed_text: str
 
     @property
-    def loose_letters(self) -> str:
-        return self.loose_text.replace(" ", "")
+    def collapsed_letters(self) -> str:
+        return self.collapsed_text.replace(" ", "")
 
 
 def build_name_key(text: str) -> NameKey:
@@ -44,9 +44,9 @@ class NameScorer:
     def __init__(self, query: NameKey) -> None:
         self._letters = query.letters
         self._letter_counts = Counter(query.letters)
-        self._loose_letters = query.loose_letters
+        self._collapsed_letters = query.collapsed_letters
         # A word keeps the space after it, so only the last word matches as an unfinished one.
-        self._words = re.findall(r"\S+ ?", query.loose_text)
+        self._words = re.findall(r"\S+ ?", query.collapsed_text)
 
     def score_name(self, name: NameKey, locality: NameKey) -> float:
         """Return a score from 0 (no match) to 1 (equal apart from spaces and doubled letters).
@@ -54,16 +54,16 @@ class NameScorer:
         The query may be the whole name, a prefix of the name from any word on, or words of the
         name and its locality in any order.
         """
-        words, letters = name.loose_text.split(), name.loose_letters
-        if letters == self._loose_letters:
+        words, letters = name.collapsed_text.split(), name.collapsed_letters
+        if letters == self._collapsed_letters:
             return 1
         score = self._score_whole_name(name.letters)
         prefix_score = NAME_PREFIX_SCORE
         for word in words:
-            score = max(score, prefix_score * _score_prefix(self._loose_letters, letters))
+            score = max(score, prefix_score * _score_prefix(self._collapsed_letters, letters))
             letters, prefix_score = letters.removeprefix(word), WORD_PREFIX_SCORE
         if len(self._words) > 1 and score < WORD_PREFIX_SCORE:
-            words += locality.loose_text.split()
+            words += locality.collapsed_text.split()
             score = max(score, WORD_PREFIX_SCORE * self._score_words(words))
         return score
 

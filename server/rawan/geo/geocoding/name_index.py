@@ -33,15 +33,15 @@ class NameIndex:
         self._lengths = np.array([len(letters) for letters in self._letters], dtype=np.int32)
         postings: defaultdict[str, array[int]] = defaultdict(lambda: array("i"))
         for name_index, key in enumerate(name_keys):
-            initial_ngrams = map(build_initial_ngrams, key.loose_text.split())
-            for ngram in build_ngrams(key.loose_letters).union(*initial_ngrams):
+            initial_ngrams = map(build_initial_ngrams, key.collapsed_text.split())
+            for ngram in build_ngrams(key.collapsed_letters).union(*initial_ngrams):
                 postings[ngram].append(name_index)
         self._postings = {ngram: np.array(indexes) for ngram, indexes in postings.items()}
 
     def find_candidates(self, query_key: NameKey) -> tuple[IndexArray, FloatArray]:
         """Return the indexes of similar names, and an approximate score for each."""
         letters = query_key.letters
-        ngrams = build_ngrams(query_key.loose_letters)
+        ngrams = build_ngrams(query_key.collapsed_letters)
         postings = [self._postings[ngram] for ngram in ngrams if ngram in self._postings]
         if not postings:
             return np.empty(0, np.intp), np.empty(0)

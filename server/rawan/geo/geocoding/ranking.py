@@ -64,7 +64,7 @@ class PlaceRanker:
         ):
             name_key = self._name_keys[name_index]
             if name_score := scorer.score_name(name_key, self._locality_keys[place_index]):
-                same_name_indexes = place_indexes_by_name[name_key.loose_letters]
+                same_name_indexes = place_indexes_by_name[name_key.collapsed_letters]
                 same_name_indexes.add(place_index)
                 repeat_count = len(same_name_indexes) - 1
                 score = name_score + boost - REPEATED_NAME_PENALTY * repeat_count
