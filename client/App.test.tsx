@@ -1,4 +1,3 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen, waitFor } from "@testing-library/react-native";
 import { AxiosError } from "axios";
 import { AppState } from "react-native";
@@ -9,7 +8,12 @@ import { buildNotification } from "@tests/factories/accounts";
 import { QISSA_KHWANI } from "@tests/factories/places";
 import type { FakeApi } from "@tests/support/FakeApi";
 import { fillField, pressButton } from "@tests/support/interactions";
-import { getCurrentRoute, renderApp, restartApp } from "@tests/support/renderApp";
+import {
+  getCurrentRoute,
+  renderApp,
+  restartApp,
+  waitForStoredQuery,
+} from "@tests/support/renderApp";
 import { arrangeSignedInUser } from "@tests/support/signedInApp";
 
 async function renderHome(overrides?: Parameters<typeof arrangeSignedInUser>[0]) {
@@ -99,9 +103,7 @@ describe("connection", () => {
 
   it("opens Home after a restart without a network", async () => {
     const { device } = await renderHome();
-    await waitFor(async () =>
-      expect(await AsyncStorage.getItem("rawan:queryCache")).toContain("Ayesha"),
-    );
+    await waitForStoredQuery("Ayesha");
     device.setNetworkState({ isConnected: false });
 
     await restartApp(device);

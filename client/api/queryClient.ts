@@ -11,7 +11,7 @@ import { showToast } from "@/stores/toast";
 
 declare module "@tanstack/react-query" {
   interface Register {
-    queryMeta: { isPersisted?: boolean };
+    queryMeta: { isPersisted?: boolean; isRequiredAtStartup?: boolean };
     mutationMeta: { hasInlineError?: boolean };
   }
 }

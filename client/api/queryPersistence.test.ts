@@ -1,7 +1,7 @@
 import { dehydrate } from "@tanstack/react-query";
 
 import { queryClient } from "@/api/queryClient";
-import { serializeCache } from "@/api/queryPersistence";
+import { serializeCache, STARTUP_QUERY_OPTIONS } from "@/api/queryPersistence";
 
 function serializeCurrentCache() {
   const clientState = dehydrate(queryClient, { shouldDehydrateQuery: () => true });
@@ -26,6 +26,16 @@ it("drops the oldest queries when the cache is too large to store", () => {
   const { queries } = JSON.parse(serializeCurrentCache()).clientState;
 
   expect(queries).toMatchObject([{ queryKey: ["newer"] }]);
+});
+
+it("keeps an older query that the app needs to start offline", () => {
+  queryClient.setQueryDefaults(["startup"], STARTUP_QUERY_OPTIONS);
+  queryClient.setQueryData(["startup"], "a".repeat(500_000), { updatedAt: 1 });
+  queryClient.setQueryData(["newer"], "b".repeat(500_000), { updatedAt: 2 });
+
+  const { queries } = JSON.parse(serializeCurrentCache()).clientState;
+
+  expect(queries).toMatchObject([{ queryKey: ["startup"] }]);
 });
 
 it("stores only the first pages of a list", () => {

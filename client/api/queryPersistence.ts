@@ -15,6 +15,12 @@ const MAX_STORED_PAGES = 3;
 /** Options of a query that stays readable offline and after a restart. */
 export const PERSISTED_QUERY_OPTIONS = { meta: { isPersisted: true }, gcTime: Infinity };
 
+/** Options of a persisted query without which the app cannot start offline. */
+export const STARTUP_QUERY_OPTIONS = {
+  meta: { isPersisted: true, isRequiredAtStartup: true },
+  gcTime: Infinity,
+};
+
 export const persistOptions: Omit<PersistQueryClientOptions, "queryClient"> = {
   persister: createAsyncStoragePersister({
     storage: AsyncStorage,
@@ -31,20 +37,24 @@ export const persistOptions: Omit<PersistQueryClientOptions, "queryClient"> = {
   hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
 };
 
-/** Serializes the most recently updated queries that fit within `MAX_CACHE_CHARACTERS`. */
+/** Serializes the queries of the highest priority that fit within `MAX_CACHE_CHARACTERS`. */
 export function serializeCache(cache: PersistedClient): string {
-  const newestFirst = cache.clientState.queries
+  const sortedQueries = cache.clientState.queries
     .map(trimQuery)
-    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt);
+    .sort((first, second) => getPriority(second) - getPriority(first));
 
   const queries: StoredQuery[] = [];
   let characterCount = 0;
-  for (const query of newestFirst) {
+  for (const query of sortedQueries) {
     characterCount += JSON.stringify(query).length;
     if (characterCount > MAX_CACHE_CHARACTERS) break;
     queries.push(query);
   }
   return JSON.stringify({ ...cache, clientState: { mutations: [], queries } });
+}
+
+function getPriority({ meta, state }: StoredQuery): number {
+  return meta?.isRequiredAtStartup ? Number.MAX_SAFE_INTEGER : state.dataUpdatedAt;
 }
 
 function trimQuery(query: StoredQuery): StoredQuery {

@@ -3,12 +3,12 @@ import { createContext, use } from "react";
 
 import type { ServiceInfo } from "@/api/generated";
 import { getServiceInfoOptions } from "@/api/generated/@tanstack/react-query.gen";
-import { PERSISTED_QUERY_OPTIONS } from "@/api/queryPersistence";
+import { STARTUP_QUERY_OPTIONS } from "@/api/queryPersistence";
 
 export const ServiceInfoContext = createContext<ServiceInfo | null>(null);
 
 export function useServiceInfoQuery(): UseQueryResult<ServiceInfo> {
-  return useQuery({ ...getServiceInfoOptions(), ...PERSISTED_QUERY_OPTIONS });
+  return useQuery({ ...getServiceInfoOptions(), ...STARTUP_QUERY_OPTIONS });
 }
 
 /** The region and the operator's details. Every signed-in screen can use it. */

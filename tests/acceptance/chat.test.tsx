@@ -6,7 +6,7 @@ import { sendText } from "@tests/support/chatApp";
 import { listMessageTexts, postService } from "@tests/support/chatRequests";
 import type { FakeDevice } from "@tests/support/FakeDevice";
 import { fillField, pressButton, pressControl } from "@tests/support/interactions";
-import { openScreen, restartApp } from "@tests/support/renderApp";
+import { openScreen, restartApp, waitForStoredQuery } from "@tests/support/renderApp";
 
 import { renderAppAs, setUpServer } from "./support";
 
@@ -56,6 +56,7 @@ it("delivers each message once and in order across a restart and a lost response
   const { seller, device } = await queueMessagesOffline("1", "2", "3");
   // A real socket's `message:new` would acknowledge "2" in place of its response.
   device.services.createSocket = () => device.socket;
+  await waitForStoredQuery("Sohail Yousafzai");
   await restartApp(device, server.url);
   const dropResponse = dropFirstResponseTo("2");
 

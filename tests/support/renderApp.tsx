@@ -30,6 +30,11 @@ export async function renderApp(device: FakeDevice, apiUrl = "http://api.test") 
   await waitFor(() => expect(navigation?.isReady()).toBe(true));
 }
 
+/** The app stores its query cache at most once a second, so an immediate restart would lack it. */
+export async function waitForStoredQuery(text: string) {
+  await waitFor(async () => expect(await AsyncStorage.getItem("rawan:queryCache")).toContain(text));
+}
+
 /** Discards the app's memory and renders it again from what the phone has stored. */
 export async function restartApp(device: FakeDevice, apiUrl?: string) {
   await screen.unmountAsync();

@@ -9,12 +9,12 @@ import { createContext, use } from "react";
 import { updateProfile, type UserPublic, type UserUpdate } from "@/api/generated";
 import { getProfileOptions, getProfileQueryKey } from "@/api/generated/@tanstack/react-query.gen";
 import { queryClient } from "@/api/queryClient";
-import { PERSISTED_QUERY_OPTIONS } from "@/api/queryPersistence";
+import { STARTUP_QUERY_OPTIONS } from "@/api/queryPersistence";
 
 export const ProfileContext = createContext<UserPublic | null>(null);
 
 export function useProfileQuery(): UseQueryResult<UserPublic> {
-  return useQuery({ ...getProfileOptions(), ...PERSISTED_QUERY_OPTIONS });
+  return useQuery({ ...getProfileOptions(), ...STARTUP_QUERY_OPTIONS });
 }
 
 /** The signed-in user. Every signed-in screen can use it. */

@@ -1,10 +1,9 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
-import { screen, waitFor } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { COUNTERPART } from "@tests/factories/chat";
 import { arrangeChat, openNewThread, sendText } from "@tests/support/chatApp";
 import { pressButton, pressControl } from "@tests/support/interactions";
-import { renderApp, restartApp } from "@tests/support/renderApp";
+import { renderApp, restartApp, waitForStoredQuery } from "@tests/support/renderApp";
 
 async function openChatsTab(chat = arrangeChat()) {
   chat.server.appendMessage({ text: "Salaam" });
@@ -28,9 +27,7 @@ describe("Chats tab", () => {
 
   it("lists the cached threads after an offline restart", async () => {
     const { device, setConnected } = await openChatsTab();
-    await waitFor(async () =>
-      expect(await AsyncStorage.getItem("rawan:queryCache")).toContain("Salaam"),
-    );
+    await waitForStoredQuery("Salaam");
     await setConnected(false);
 
     await restartApp(device);

@@ -1,4 +1,3 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 import type { ComponentType } from "react";
 
@@ -11,7 +10,7 @@ import type { FakeApi } from "@tests/support/FakeApi";
 import type { FakeDevice } from "@tests/support/FakeDevice";
 import { arrangeFoodCustomer, fillCart, KABAB, setMenu } from "@tests/support/foodApi";
 import { fillField, pressButton } from "@tests/support/interactions";
-import { openScreen, renderApp, restartApp } from "@tests/support/renderApp";
+import { openScreen, renderApp, restartApp, waitForStoredQuery } from "@tests/support/renderApp";
 
 const mockRecordRender = jest.fn();
 
@@ -107,9 +106,7 @@ describe("restaurants", () => {
 
   it("keeps the list and an opened menu browsable after an offline restart", async () => {
     await openMenu();
-    await waitFor(async () =>
-      expect(await AsyncStorage.getItem("rawan:queryCache")).toContain(KABAB.name),
-    );
+    await waitForStoredQuery(KABAB.name);
     device.setNetworkState({ isConnected: false });
     await restartApp(device);
 

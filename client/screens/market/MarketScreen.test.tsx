@@ -1,4 +1,3 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { Image } from "expo-image";
 
@@ -6,7 +5,13 @@ import type { ListingPublic } from "@/api/generated";
 import { buildProfile } from "@tests/factories/accounts";
 import { buildListing } from "@tests/factories/listings";
 import { fillField, pressButton } from "@tests/support/interactions";
-import { getCurrentRoute, openScreen, renderApp, restartApp } from "@tests/support/renderApp";
+import {
+  getCurrentRoute,
+  openScreen,
+  renderApp,
+  restartApp,
+  waitForStoredQuery,
+} from "@tests/support/renderApp";
 import { arrangeSignedInUser } from "@tests/support/signedInApp";
 
 const OWN_LISTING = { sellerId: buildProfile().id };
@@ -66,9 +71,7 @@ describe("feed", () => {
 
   it("shows the cached listings after an offline restart", async () => {
     const { api, device, listing } = await openMarket();
-    await waitFor(async () =>
-      expect(await AsyncStorage.getItem("rawan:queryCache")).toContain(listing.title),
-    );
+    await waitForStoredQuery(listing.title);
     api.setNetworkError("GET /listings");
     await act(async () => device.setNetworkState({ isConnected: false }));
 
