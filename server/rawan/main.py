@@ -25,6 +25,8 @@ KEEP_ALIVE_TIMEOUT_SECONDS = 75
 SHUTDOWN_TIMEOUT_SECONDS = 15
 # uvicorn kills a worker that misses its health check, as one may while it loads a large region.
 WORKER_HEALTH_CHECK_TIMEOUT_SECONDS = 60
+# The default of 700 starts a collection several times in one request, while its objects are live.
+GC_ALLOCATION_THRESHOLD = 10_000
 
 logger = structlog.get_logger()
 
@@ -42,6 +44,7 @@ def create_production_app() -> FastAPI:
     # A full collection that scans the region and the libraries pauses every request for 0.2 s.
     gc.collect()
     gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     return app
 
 
