@@ -18,7 +18,8 @@ async def provide_runtime(request: Request) -> Runtime:
 
 
 async def provide_transaction(request: Request) -> AsyncIterator[Transaction]:
-    async with open_transaction(request.app.state.runtime) as transaction:
+    is_read_only = request.method == "GET"
+    async with open_transaction(request.app.state.runtime, autocommit=is_read_only) as transaction:
         yield transaction
 
 

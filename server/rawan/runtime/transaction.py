@@ -15,6 +15,8 @@ from rawan.core.database import POOL_TIMEOUT_SECONDS, AnyRow
 from rawan.realtime.events import EventBuffer
 from rawan.runtime.context import Runtime
 
+AUTOCOMMIT_OPTIONS = {"isolation_level": "AUTOCOMMIT"}
+
 
 @dataclass(frozen=True)
 class Transaction:
@@ -49,16 +51,24 @@ class Transaction:
 
 
 @asynccontextmanager
-async def open_transaction(runtime: Runtime) -> AsyncIterator[Transaction]:
-    """Commit when the block ends. An exception rolls back and discards the queued events."""
+async def open_transaction(
+    runtime: Runtime, *, autocommit: bool = False
+) -> AsyncIterator[Transaction]:
+    """Commit when the block ends. An exception rolls back and discards the queued events.
+
+    `autocommit` omits BEGIN and COMMIT, for a block that neither writes nor locks. Its results are
+    the same: under READ COMMITTED, each statement has its own snapshot anyway.
+    """
     async with AsyncSession(runtime.engine, expire_on_commit=False) as session:
         transaction = Transaction(runtime, session, runtime.get_time())
-        await _check_out_connection(session, runtime.checkout_lock)
+        await _check_out_connection(session, runtime.checkout_lock, autocommit)
         yield transaction
         await transaction.commit()
 
 
-async def _check_out_connection(session: AsyncSession, checkout_lock: asyncio.Lock) -> None:
+async def _check_out_connection(
+    session: AsyncSession, checkout_lock: asyncio.Lock, autocommit: bool
+) -> None:
     """Take connections in arrival order.
 
     The pool lets a new caller overtake a waiting one, so under overload some callers starve.
@@ -66,6 +76,6 @@ async def _check_out_connection(session: AsyncSession, checkout_lock: asyncio.Lo
     async with asyncio.timeout(POOL_TIMEOUT_SECONDS):
         await checkout_lock.acquire()
     try:
-        await session.connection()
+        await session.connection(execution_options=AUTOCOMMIT_OPTIONS if autocommit else None)
     finally:
         checkout_lock.release()

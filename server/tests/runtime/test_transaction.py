@@ -1,4 +1,5 @@
 import asyncio
+from contextlib import suppress
 from dataclasses import replace
 
 import pytest
@@ -8,6 +9,7 @@ from rawan.accounts.models import User
 from rawan.core.database import create_database_engine
 from rawan.core.translations import Locale
 from rawan.runtime.transaction import open_transaction
+from tests.support.database import select_rows
 
 
 @pytest.fixture
@@ -43,3 +45,16 @@ async def test_fetched_rows_include_pending_changes(runtime):
         rows = await transaction.fetch_rows(select(User.name).where(User.id == user.id))
 
     assert rows == [("Noor",)]
+
+
+async def test_connection_rolls_back_after_use_in_autocommit_mode(single_connection_runtime):
+    async with open_transaction(single_connection_runtime, autocommit=True) as transaction:
+        await transaction.fetch_rows(select(1))
+
+    with suppress(RuntimeError):
+        async with open_transaction(single_connection_runtime) as transaction:
+            transaction.session.add(User(locale=Locale.ENGLISH, created_at=transaction.now))
+            await transaction.session.flush()
+            raise RuntimeError("request failed")
+
+    assert await select_rows(single_connection_runtime, select(User)) == []
