@@ -2,15 +2,16 @@
 
 from uuid import UUID
 
-from sqlalchemy import Exists
-from sqlalchemy.orm import Mapped
+from sqlalchemy import Exists, SQLColumnExpression
 from sqlmodel import and_, col, exists, or_, select
 
 from rawan.accounts.models import Block
 from rawan.runtime.transaction import Transaction
 
+UserIdOperand = UUID | SQLColumnExpression[UUID]
 
-def build_blocked_condition(user_id: UUID, other_user_id: UUID | Mapped[UUID]) -> Exists:
+
+def build_blocked_condition(user_id: UserIdOperand, other_user_id: UserIdOperand) -> Exists:
     """Build an SQL condition that holds if either user has blocked the other."""
     return exists().where(
         or_(

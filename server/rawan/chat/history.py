@@ -16,7 +16,7 @@ from rawan.core.errors import NotFoundError
 from rawan.core.pagination import Page, PageQuery
 from rawan.photos.urls import build_private_photo
 from rawan.runtime.paginator import Paginator
-from rawan.runtime.rows import count_rows, lock_row
+from rawan.runtime.rows import lock_row
 from rawan.runtime.transaction import Transaction
 
 CHAT_PHOTO_PATH = "/messages/photos"
@@ -27,6 +27,11 @@ MESSAGE_PAGINATOR = Paginator(
     .where(col(ThreadMember.user_id) == bindparam("user_id")),
     [col(Message.sequence)],
     key_adapter=TypeAdapter(tuple[MessageSequence]),
+)
+COUNT_LATER_MESSAGES = select(func.count()).where(
+    col(Message.thread_id) == bindparam("thread_id"),
+    col(Message.sequence) > bindparam("sequence"),
+    col(Message.sender_id) != bindparam("user_id"),
 )
 
 
@@ -61,11 +66,8 @@ async def mark_thread_read(
 ) -> ThreadPublic:
     """Mark the messages up to `sequence` read. Later ones, which the app lacks, stay unread."""
     member = await lock_row(transaction, ThreadMember, (thread_id, user.id))
-    later_count = await count_rows(
-        transaction,
-        Message.thread_id == thread_id,
-        Message.sequence > sequence,
-        Message.sender_id != user.id,
+    [(later_count,)] = await transaction.fetch_rows(
+        COUNT_LATER_MESSAGES, thread_id=thread_id, sequence=sequence, user_id=user.id
     )
     member.unread_count = min(member.unread_count, later_count)
     return await load_thread(transaction, user, thread_id)

@@ -3,7 +3,8 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlmodel import case, col, select, update
+from sqlalchemy import bindparam
+from sqlmodel import case, col, func, select, update
 
 from rawan.accounts.models import User
 from rawan.accounts.service import lock_user
@@ -13,21 +14,36 @@ from rawan.chat.lookup import find_or_create_thread
 from rawan.chat.models import Message, Thread, ThreadMember
 from rawan.chat.schemas import MessageCreate, MessageEvent, MessagePublic, ThreadPublic
 from rawan.chat.threads import PREVIEW_LENGTH, load_thread, load_thread_by_member
+from rawan.core.database import NOW_PARAMETER
 from rawan.notifications.models import NotificationTarget
 from rawan.notifications.service import notify_user
 from rawan.photos.models import PhotoPurpose
 from rawan.photos.service import replace_attached_photos
-from rawan.runtime.rows import count_rows, lock_row
+from rawan.runtime.rows import lock_row
 from rawan.runtime.transaction import Transaction
 
 MAX_MESSAGES_PER_MINUTE = 60
+
+IS_FROM_SENDER = col(Message.sender_id) == bindparam("sender_id")
+SELECT_STORED_MESSAGE = select(Message).where(
+    IS_FROM_SENDER, col(Message.client_id) == bindparam("client_id")
+)
+COUNT_RECENT_MESSAGES = select(func.count()).where(
+    IS_FROM_SENDER, col(Message.sent_at) > bindparam("min_sent_at")
+)
+UNREAD_INCREMENT = case((col(ThreadMember.user_id) == bindparam("sender_id"), 0), else_=1)
+UPDATE_MEMBERS = (
+    update(ThreadMember)
+    .where(col(ThreadMember.thread_id) == bindparam("message_thread_id"))
+    .values(last_at=NOW_PARAMETER, unread_count=ThreadMember.unread_count + UNREAD_INCREMENT)
+)
 
 
 async def send_message(transaction: Transaction, user: User, values: MessageCreate) -> MessageEvent:
     await lock_user(transaction, user.id)
     # A retry is answered before any check: its thread may have become read-only or blocked.
     stored_message = await transaction.session.scalar(
-        select(Message).where(Message.sender_id == user.id, Message.client_id == values.client_id)
+        SELECT_STORED_MESSAGE, {"sender_id": user.id, "client_id": values.client_id}
     )
     if stored_message is not None:
         # The first attempt's process may have died between its commit and its events.
@@ -74,8 +90,9 @@ async def _load_writable_thread(
 
 
 async def _check_rate_limit(transaction: Transaction, user: User) -> None:
-    is_recent = Message.sent_at > transaction.now - timedelta(minutes=1)
-    message_count = await count_rows(transaction, Message.sender_id == user.id, is_recent)
+    [(message_count,)] = await transaction.fetch_rows(
+        COUNT_RECENT_MESSAGES, sender_id=user.id, min_sent_at=transaction.now - timedelta(minutes=1)
+    )
     if message_count >= MAX_MESSAGES_PER_MINUTE:
         raise MessageLimitError(
             f"user {user.id} has {message_count} messages in the last minute",
@@ -102,11 +119,10 @@ async def _append_message(
         sent_at=transaction.now,
     )
     transaction.session.add(message)
-    unread_increment = case((col(ThreadMember.user_id) == sender.id, 0), else_=1)
-    await transaction.session.exec(
-        update(ThreadMember)
-        .where(col(ThreadMember.thread_id) == thread_id)
-        .values(last_at=transaction.now, unread_count=ThreadMember.unread_count + unread_increment)
+    connection = await transaction.session.connection()
+    await connection.execute(
+        UPDATE_MEMBERS,
+        {"message_thread_id": thread_id, "sender_id": sender.id, "now": transaction.now},
     )
     return message
 

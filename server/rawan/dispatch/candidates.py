@@ -60,6 +60,30 @@ NEARBY_QUERY = (
     .order_by(GRID_DISTANCE)
     .limit(MAX_NEARBY_DRIVERS)
 )
+IS_EXCLUDED_FROM_JOB = exists().where(
+    col(Offer.job_id) == bindparam("job_id"),
+    col(Offer.driver_id) == DriverProfile.user_id,
+    or_(col(Offer.search_round) == bindparam("search_round"), Offer.status == OfferStatus.RELEASED),
+)
+CANDIDATE_QUERY = (
+    select(DriverLocation, col(DriverProfile.vehicle_type))
+    .join_from(DriverLocation, DriverProfile)
+    .join(User)
+    .where(
+        IS_AVAILABLE,
+        col(DriverProfile.vehicle_type).in_(bindparam("vehicle_types")),
+        DISTANCE <= SEARCH_RADIUS_DEGREES,
+        col(User.suspended_at).is_(None),
+        col(User.deletion_requested_at).is_(None),
+        ~HAS_ACTIVE_OFFER,
+        ~IS_EXCLUDED_FROM_JOB,
+        ~build_blocked_condition(bindparam("customer_id"), col(User.id)),
+        ~build_blocked_condition(bindparam("vendor_id"), col(User.id)),
+    )
+    .order_by(DISTANCE)
+    .limit(1)
+    .with_for_update(of=DriverProfile, key_share=True, skip_locked=True)
+)
 
 
 @dataclass(frozen=True)
@@ -74,39 +98,18 @@ class DriverSearch:
     search_round: int = 1
     vendor_id: UUID | None = None
 
-    @property
-    def party_ids(self) -> list[UUID]:
-        return [user_id for user_id in (self.customer_id, self.vendor_id) if user_id is not None]
-
 
 async def lock_nearest_candidate(
     transaction: Transaction, search: DriverSearch
 ) -> tuple[DriverLocation, VehicleType] | None:
-    is_excluded = exists().where(
-        col(Offer.job_id) == search.job_id,
-        col(Offer.driver_id) == DriverProfile.user_id,
-        or_(Offer.search_round == search.search_round, Offer.status == OfferStatus.RELEASED),
-    )
-    result = await transaction.session.exec(
-        select(DriverLocation, col(DriverProfile.vehicle_type))
-        .join_from(DriverLocation, DriverProfile)
-        .join(User)
-        .where(
-            IS_AVAILABLE,
-            col(DriverProfile.vehicle_type).in_(search.vehicle_types),
-            DISTANCE <= SEARCH_RADIUS_DEGREES,
-            col(User.suspended_at).is_(None),
-            col(User.deletion_requested_at).is_(None),
-            ~HAS_ACTIVE_OFFER,
-            ~is_excluded,
-            *(~build_blocked_condition(party_id, col(User.id)) for party_id in search.party_ids),
-        )
-        .order_by(DISTANCE)
-        .limit(1)
-        .with_for_update(of=DriverProfile, key_share=True, skip_locked=True),
-        params=_build_parameters(transaction.now, search.customer_id, search.summary.pickup),
-    )
-    return result.first()
+    parameters = {
+        **_build_parameters(transaction.now, search.customer_id, search.summary.pickup),
+        "vendor_id": search.vendor_id,
+        "job_id": search.job_id,
+        "search_round": search.search_round,
+        "vehicle_types": list(search.vehicle_types),
+    }
+    return (await transaction.session.exec(CANDIDATE_QUERY, params=parameters)).first()
 
 
 async def list_nearby_positions(

@@ -29,6 +29,12 @@ MAX_CONSECUTIVE_TIMEOUTS = 3
 ACTIVE_OFFERS = select(Offer).where(IS_OFFER_ACTIVE)
 DRIVER_OFFER_QUERY = ACTIVE_OFFERS.where(col(Offer.driver_id) == bindparam("driver_id"))
 JOB_OFFER_QUERY = ACTIVE_OFFERS.where(col(Offer.job_id) == bindparam("job_id"))
+LAST_OFFER_QUERY = (
+    select(Offer)
+    .where(col(Offer.job_id) == bindparam("job_id"), col(Offer.driver_id) == bindparam("driver_id"))
+    .order_by(col(Offer.search_round).desc())
+    .limit(1)
+)
 
 
 async def offer_to_next_candidate(transaction: Transaction, search: DriverSearch) -> Offer | None:
@@ -139,13 +145,9 @@ async def _create_offer(
 async def _answer_offer(transaction: Transaction, job_id: UUID, driver_id: UUID) -> Offer:
     """Return the open offer of the job to the driver, and reset the driver's timeout count."""
     driver = await lock_driver_if_exists(transaction, driver_id)
-    result = await transaction.session.exec(
-        select(Offer)
-        .where(Offer.job_id == job_id, Offer.driver_id == driver_id)
-        .order_by(col(Offer.search_round).desc())
-        .limit(1)
+    offer = await transaction.session.scalar(
+        LAST_OFFER_QUERY, {"job_id": job_id, "driver_id": driver_id}
     )
-    offer = result.first()
     if driver is None or offer is None:
         raise NotFoundError(f"job {job_id} was not offered to user {driver_id}")
     if offer.status != OfferStatus.OPEN or transaction.now >= offer.expires_at:

@@ -32,7 +32,7 @@ def publish_location(transaction: Transaction, assignment: Offer, sample: Locati
         assignment.eta_min = leg.duration_min
         assignment.eta_calculated_at = transaction.now
     room = Room(type=ROOM_TYPES[assignment.job_type], id=assignment.job_id)
-    payload = _build_location_public(assignment, sample)
+    payload = build_location_public(assignment, sample)
     transaction.events.emit_to_room_member(room, assignment.customer_id, "driver:location", payload)
 
 
@@ -42,10 +42,10 @@ async def load_driver_location(
     """Return the newest position of the job's driver, or `None` if no driver is assigned."""
     result = await transaction.session.exec(LOCATION_QUERY, params={"job_id": job_id})
     row = result.first()
-    return None if row is None else _build_location_public(*row)
+    return None if row is None else build_location_public(*row)
 
 
-def _build_location_public(
+def build_location_public(
     assignment: Offer, location: DriverLocation | LocationSample
 ) -> DriverLocationPublic:
     return DriverLocationPublic(

@@ -3,9 +3,6 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import bindparam
-from sqlmodel import col, select
-
 from rawan.accounts.models import User
 from rawan.accounts.service import check_no_deletion_pending, lock_user
 from rawan.drivers.cnic import decrypt_cnic, encrypt_cnic
@@ -26,8 +23,6 @@ from rawan.photos.models import PhotoPurpose
 from rawan.photos.service import replace_attached_photos
 from rawan.photos.urls import build_photo_url, build_private_photo
 from rawan.runtime.transaction import Transaction
-
-CARD_QUERY = select(DriverProfile, User).join(User).where(col(User.id) == bindparam("driver_id"))
 
 
 async def submit_application(
@@ -112,18 +107,6 @@ def build_driver_profile(driver: DriverProfile) -> DriverProfilePublic:
         rating=driver.rating,
         licence_photo=build_private_photo(driver.licence_photo_id),
     )
-
-
-async def load_driver_card(
-    transaction: Transaction, driver_id: UUID | None, *, is_job_active: bool
-) -> DriverCardPublic | None:
-    """Return `None` if the job has no driver or the driver's profile was deleted."""
-    if driver_id is None:
-        return None
-    result = await transaction.session.exec(CARD_QUERY, params={"driver_id": driver_id})
-    if (row := result.first()) is None:
-        return None
-    return build_driver_card(*row, is_job_active=is_job_active)
 
 
 def build_driver_card(
