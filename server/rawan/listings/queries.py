@@ -25,7 +25,7 @@ from rawan.runtime.paginator import Paginator
 from rawan.runtime.rows import count_rows
 from rawan.runtime.transaction import Transaction
 
-OWN_LISTING_PAGINATOR = Paginator(
+SELLER_LISTING_PAGINATOR = Paginator(
     SELECT_SUMMARIES.where(col(Listing.seller_id) == bindparam("seller_id"), IS_NOT_REMOVED),
     [col(Listing.created_at), col(Listing.id)],
 )
@@ -69,11 +69,11 @@ async def build_listing_public(
     )
 
 
-async def list_own_listings(
-    transaction: Transaction, user: User, locale: Locale, query: PageQuery
+async def list_seller_listings(
+    transaction: Transaction, seller_id: UUID, locale: Locale, query: PageQuery
 ) -> Page[ListingSummaryPublic]:
-    return await OWN_LISTING_PAGINATOR.fetch_page(
-        transaction, query, lambda row: build_summary(row, locale), seller_id=user.id
+    return await SELLER_LISTING_PAGINATOR.fetch_page(
+        transaction, query, lambda row: build_summary(row, locale), seller_id=seller_id
     )
 
 

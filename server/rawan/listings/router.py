@@ -44,7 +44,7 @@ async def create_listing(
 async def list_my_listings(
     query: PageQueryDep, transaction: TransactionDep, user: CurrentUser, locale: LocaleDep
 ) -> Page[ListingSummaryPublic]:
-    return await queries.list_own_listings(transaction, user, locale, query)
+    return await queries.list_seller_listings(transaction, user.id, locale, query)
 
 
 @router.get("/{listing_id}")

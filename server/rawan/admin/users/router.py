@@ -8,7 +8,7 @@ from rawan.admin.schemas import ContactPublic, DecisionCreate
 from rawan.admin.users import queries, suspension
 from rawan.admin.users.schemas import AdminUserPublic, AdminUserQuery
 from rawan.core.pagination import Page
-from rawan.listings.queries import list_own_listings
+from rawan.listings.queries import list_seller_listings
 from rawan.listings.schemas import ListingSummaryPublic
 from rawan.runtime.dependencies import LocaleDep, PageQueryDep, TransactionDep
 
@@ -31,8 +31,7 @@ async def get_admin_user(user_id: UUID, transaction: TransactionDep) -> AdminUse
 async def list_admin_user_listings(
     user_id: UUID, query: PageQueryDep, transaction: TransactionDep, locale: LocaleDep
 ) -> Page[ListingSummaryPublic]:
-    user = await queries.get_user(transaction, user_id)
-    return await list_own_listings(transaction, user, locale, query)
+    return await list_seller_listings(transaction, user_id, locale, query)
 
 
 @router.post("/{user_id}/suspend")
