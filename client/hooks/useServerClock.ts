@@ -13,5 +13,6 @@ export function useServerClock(intervalMs = 1000): number {
 }
 
 export function useSecondsUntil(deadline: string | number): number {
-  return Math.max(0, Math.ceil((new Date(deadline).getTime() - useServerClock()) / 1000));
+  // The clock lags by a response's latency, so Math.ceil would start 5 minutes at 5:01.
+  return Math.max(0, Math.round((new Date(deadline).getTime() - useServerClock()) / 1000));
 }

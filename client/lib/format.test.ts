@@ -52,6 +52,10 @@ it("formats a long duration in hours and minutes", () => {
   expect(getFormatter().formatDuration(135)).toBe("2 h 15 min");
 });
 
+it("formats a whole hour without minutes", () => {
+  expect(getFormatter("ur").formatDuration(60)).toBe("1 گھنٹہ");
+});
+
 it("keeps a phone number left to right", () => {
   expect(formatPhone("+923001234567")).toBe("\u2066+92 300 1234567\u2069");
 });

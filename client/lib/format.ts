@@ -71,8 +71,10 @@ export function createFormatter(
 
   function formatDuration(totalMinutes: number): string {
     const rounded = Math.round(totalMinutes);
-    if (rounded < 60) return t("format.minutes", { minutes: rounded });
-    return t("format.hoursAndMinutes", { hours: Math.floor(rounded / 60), minutes: rounded % 60 });
+    const hoursText = t("format.hours", { count: Math.floor(rounded / 60) });
+    const minutesText = t("format.minutes", { minutes: rounded % 60 });
+    if (rounded < 60) return minutesText;
+    return rounded % 60 === 0 ? hoursText : `${hoursText} ${minutesText}`;
   }
 
   function formatRelativeTime(date: DateInput): string {
