@@ -73,11 +73,11 @@ test("live jobs", async ({ adminPage: page, server }) => {
   await clickTab(page, "Overview");
   await captureLoadedScreen(page, "1 job is overdue", "admin-overview");
   await clickButton(page, "See all");
-  await captureLoadedScreen(page, "On the trip", "admin-live");
+  await captureLoadedScreen(page, "In progress", "admin-live");
   await clickButton(page, /Order \d+/);
   await captureLoadedScreen(page, "Subtotal", "admin-order");
   await clickButton(page, "Back");
-  await clickButton(page, /On the trip/);
+  await clickButton(page, /In progress/);
   await captureLoadedScreen(page, "Estimated fare", "admin-ride");
 
   await page.unrouteAll({ behavior: "wait" });
