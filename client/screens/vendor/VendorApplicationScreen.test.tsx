@@ -40,7 +40,7 @@ it("reapplies with the rejected application's other details", async () => {
   const { api } = await openApplication(REJECTED);
   api.setResponse("POST /restaurants/me", PENDING);
   await pressButton("Apply again");
-  await fillField("Mobile number", "0333 9876543");
+  await fillField("Phone number", "0333 9876543");
 
   await pressButton("Send application");
 

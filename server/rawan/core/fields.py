@@ -19,6 +19,8 @@ MAX_PRICE = 10_000_000
 
 PHONE_PREFIX_PATTERN = r"(?:(?:\+|00)?92)?0?"
 PHONE_PATTERN = re.compile(PHONE_PREFIX_PATTERN + "(3[0-9]{9})")
+# A landline has 9 or 10 digits with its area code, which never starts with 1 or 3.
+BUSINESS_PHONE_PATTERN = re.compile(PHONE_PREFIX_PATTERN + "(3[0-9]{9}|[24-9][0-9]{8,9})")
 # Commas group by thousands (150,000) or by lakhs (1,50,000).
 PRICE_PATTERN = re.compile(r"[0-9]{1,12}|[0-9]{1,3}(?:,[0-9]{2,3}){0,3},[0-9]{3}")
 CURRENCY_PATTERN = re.compile(r"^(?:rs|pkr|₨)\.?\s*|\s*(?:/[-=]?|rs\.?|pkr|rupees|روپے|روپۍ)$")
@@ -28,6 +30,13 @@ def parse_phone(text: str) -> str:
     match = PHONE_PATTERN.fullmatch(remove_separators(text))
     if match is None:
         raise PydanticCustomError("phone_format", "expected a Pakistani mobile number")
+    return f"+92{match[1]}"
+
+
+def parse_business_phone(text: str) -> str:
+    match = BUSINESS_PHONE_PATTERN.fullmatch(remove_separators(text))
+    if match is None:
+        raise PydanticCustomError("business_phone_format", "expected a mobile or landline number")
     return f"+92{match[1]}"
 
 
@@ -63,6 +72,9 @@ CleanLine = BeforeValidator(_clean_line_value)
 ParsePrice = BeforeValidator(_parse_price_value, json_schema_input_type=int | str)
 
 Phone = Annotated[str, Field(max_length=MAX_NAME_LENGTH), AfterValidator(parse_phone)]
+BusinessPhone = Annotated[
+    str, Field(max_length=MAX_NAME_LENGTH), AfterValidator(parse_business_phone)
+]
 Name = Annotated[str, Field(min_length=1, max_length=MAX_NAME_LENGTH), CleanLine]
 Note = Annotated[str, Field(max_length=MAX_NOTE_LENGTH), CleanText]
 Reason = Annotated[str, Field(min_length=1, max_length=MAX_NOTE_LENGTH), CleanText]

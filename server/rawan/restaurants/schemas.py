@@ -5,7 +5,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from rawan.core.fields import Name, Note, ParsePrice, Phone, SearchQuery
+from rawan.core.fields import BusinessPhone, Name, Note, ParsePrice, SearchQuery
 from rawan.core.pagination import PageQuery
 from rawan.core.schemas import Schema
 from rawan.geo.schemas import Latitude, Longitude, Place
@@ -21,7 +21,7 @@ MenuPrice = Annotated[int, Field(ge=0, le=MAX_MENU_PRICE, strict=True), ParsePri
 
 class RestaurantUpdate(Schema):
     name: Name
-    phone: Phone
+    phone: BusinessPhone
     photo_id: UUID
     location: Place
     delivery_fee: MenuPrice

@@ -26,6 +26,25 @@ async def test_application_starts_pending_with_the_default_radius(customer):
     assert (restaurant["status"], restaurant["deliveryRadiusKm"]) == ("pending", 7)
 
 
+@pytest.mark.parametrize(
+    ("phone", "expected"),
+    [
+        ("0300-1234567", "+923001234567"),
+        ("(091) 5271234", "+92915271234"),
+        ("+92 946 712345", "+92946712345"),
+        ("0922-512345", "+92922512345"),
+    ],
+)
+async def test_application_accepts_a_mobile_or_landline_number(customer, phone, expected):
+    assert get_json(await post_application(customer, phone=phone))["phone"] == expected
+
+
+async def test_application_rejects_a_landline_without_its_area_code(customer):
+    response = await post_application(customer, phone="5271234")
+
+    assert "area code" in response.json()["fieldErrors"]["phone"]
+
+
 async def test_concurrent_applications_create_one_restaurant(customer):
     body = await build_restaurant_body(customer)
 
