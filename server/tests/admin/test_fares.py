@@ -35,4 +35,7 @@ async def test_minimum_fare_must_be_a_multiple_of_ten(admin):
 async def test_audit_entry_holds_the_previous_and_new_rates(admin):
     await admin.put(RULE_PATH, json=FLAT_RATES)
 
-    assert await list_audit_details(admin, "update_fare_rule") == ["bike: 50/20/2/80 → 500/0/0/0"]
+    assert await list_audit_details(admin, "update_fare_rule") == [
+        "Bike. Before: base fare 50, per km 20, per minute 2, minimum 80. "
+        "Now: base fare 500, per km 0, per minute 0, minimum 0."
+    ]

@@ -3,6 +3,7 @@
 from rawan.accounts.models import User
 from rawan.admin.audit import record_admin_action
 from rawan.admin.models import AuditAction
+from rawan.core.translations import Locale, translate_message
 from rawan.fares.calculation import calculate_fare
 from rawan.fares.schemas import FareBreakdown, FareRulePublic, FareRuleUpdate
 from rawan.fares.service import get_fare_rule, update_fare_rule
@@ -27,10 +28,15 @@ async def change_fare_rule(
 ) -> FareRulePublic:
     previous_rule = await get_fare_rule(transaction, vehicle_type)
     rule = await update_fare_rule(transaction, vehicle_type, rates)
-    detail = f"{vehicle_type}: {_format_rates(previous_rule)} → {_format_rates(rule)}"
+    detail = _describe_change(admin.locale, previous_rule, rule)
     record_admin_action(transaction, admin, AuditAction.UPDATE_FARE_RULE, detail=detail)
     return rule
 
 
-def _format_rates(rule: FareRulePublic) -> str:
-    return f"{rule.base_fare}/{rule.per_km}/{rule.per_min}/{rule.minimum_fare}"
+def _describe_change(locale: Locale, previous_rule: FareRulePublic, rule: FareRulePublic) -> str:
+    parameters = {
+        "vehicle": translate_message(locale, f"audit.vehicle.{rule.vehicle_type}"),
+        "previous_rates": translate_message(locale, "audit.fare_rates", dict(previous_rule)),
+        "rates": translate_message(locale, "audit.fare_rates", dict(rule)),
+    }
+    return translate_message(locale, "audit.fare_change", parameters)
