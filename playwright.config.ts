@@ -33,6 +33,8 @@ export default defineConfig({
     {
       name: "screenshots",
       testDir: "tests/screenshots",
+      fullyParallel: true,
+      timeout: 1_200_000,
       use: { contextOptions: { reducedMotion: "reduce" } },
     },
   ],
