@@ -19,13 +19,13 @@ it.each([
 });
 
 it("uses the Gregorian calendar in Pashto", () => {
-  expect(getFormatter("ps").formatDate(new Date(2026, 2, 21))).toBe("21 مارچ 2026");
+  expect(getFormatter("ps").formatDate(new Date(2026, 2, 21))).toBe("21\u00A0مارچ 2026");
 });
 
 it.each([
-  [0, "12:05 am"],
-  [12, "12:05 pm"],
-  [20, "8:05 pm"],
+  [0, "12:05\u00A0am"],
+  [12, "12:05\u00A0pm"],
+  [20, "8:05\u00A0pm"],
 ])("formats hour %i on the 12-hour clock", (hour, expected) => {
   expect(getFormatter().formatTime(new Date(2027, 0, 8, hour, 5))).toBe(expected);
 });
@@ -33,7 +33,7 @@ it.each([
 it.each([
   [8, "Today"],
   [7, "Yesterday"],
-  [6, "6 January"],
+  [6, "6\u00A0January"],
 ])("names day %i of the month", (day, expected) => {
   expect(getFormatter().formatDay(new Date(2027, 0, day))).toBe(expected);
 });
@@ -43,17 +43,17 @@ it.each([
   [1, "1 minute ago"],
   [150, "2 hours ago"],
   [3 * 24 * 60, "3 days ago"],
-  [7 * 24 * 60, "1 January"],
+  [7 * 24 * 60, "1\u00A0January"],
 ])("describes an age of %i minutes", (minutes, expected) => {
   expect(getFormatter().formatRelativeTime(NOW - minutes * 60_000)).toBe(expected);
 });
 
 it("formats a long duration in hours and minutes", () => {
-  expect(getFormatter().formatDuration(135)).toBe("2 h 15 min");
+  expect(getFormatter().formatDuration(135)).toBe("2\u00A0h 15\u00A0min");
 });
 
 it("formats a whole hour without minutes", () => {
-  expect(getFormatter("ur").formatDuration(60)).toBe("1 گھنٹہ");
+  expect(getFormatter("ur").formatDuration(60)).toBe("1\u00A0گھنٹہ");
 });
 
 it("keeps a phone number left to right", () => {
