@@ -3,10 +3,10 @@ import { StyleSheet, View } from "react-native";
 
 import { StopSymbol } from "@/components/map/MarkerIcon";
 import { AppPressable } from "@/components/ui/AppPressable";
-import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { Divider } from "@/components/ui/Divider";
 import { Column, Row } from "@/components/ui/Layout";
+import { RowText } from "@/components/ui/ListRow";
 import { spacing } from "@/constants/theme";
 
 const SYMBOL_SIZE = 16;
@@ -46,16 +46,7 @@ function StopRow({
   const content = (
     <Row style={styles.stop}>
       <StopSymbol kind={kind} size={SYMBOL_SIZE} />
-      <Column flex>
-        <AppText variant="label" numberOfLines={2}>
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText variant="small" color="textSecondary">
-            {subtitle}
-          </AppText>
-        ) : null}
-      </Column>
+      <RowText title={title} subtitle={subtitle} />
     </Row>
   );
   return (

@@ -6,8 +6,8 @@ import { StyleSheet } from "react-native";
 import type { ListingType, ListingUpdate } from "@/api/generated";
 import { ListingFields } from "@/components/market/ListingFields";
 import { ListingPhotosField } from "@/components/market/ListingPhotosField";
-import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
+import { FormErrorSummary } from "@/components/ui/FormErrorSummary";
 import { Column } from "@/components/ui/Layout";
 import { ScrollScreen } from "@/components/ui/Screen";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
@@ -53,11 +53,7 @@ export function ListingForm({
 
   const footer = (
     <>
-      {Object.keys(errors).length > 0 && (
-        <AppText variant="caption" color="danger" align="center">
-          {t("market.form.hasErrors")}
-        </AppText>
-      )}
+      <FormErrorSummary errors={errors} />
       <Button
         label={submitLabel}
         disabled={!isOnline}

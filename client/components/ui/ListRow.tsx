@@ -38,21 +38,33 @@ export function ListRow({
         </Circle>
       )}
       {leading}
-      <Column flex>
-        <AppText variant="label" color={tone === "danger" ? "danger" : "text"} numberOfLines={2}>
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText variant="small" color="textSecondary">
-            {subtitle}
-          </AppText>
-        ) : null}
-      </Column>
+      <RowText title={title} subtitle={subtitle} isDanger={tone === "danger"} />
       {trailing}
       {hasChevron && <Icon name="chevron-forward" size={18} color="textSecondary" />}
     </Row>
   );
   return onPress ? <AppPressable onPress={() => onPress()}>{content}</AppPressable> : content;
+}
+
+interface RowTextProps {
+  title: string;
+  subtitle?: ListRowProps["subtitle"];
+  isDanger?: boolean;
+}
+
+export function RowText({ title, subtitle, isDanger }: RowTextProps): ReactElement {
+  return (
+    <Column flex>
+      <AppText variant="label" color={isDanger ? "danger" : "text"} numberOfLines={2}>
+        {title}
+      </AppText>
+      {subtitle ? (
+        <AppText variant="small" color="textSecondary">
+          {subtitle}
+        </AppText>
+      ) : null}
+    </Column>
+  );
 }
 
 const styles = StyleSheet.create({ row: { minHeight: 56, paddingVertical: spacing.md } });

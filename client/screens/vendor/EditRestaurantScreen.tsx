@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { AppText } from "@/components/ui/AppText";
+import { FormErrorSummary } from "@/components/ui/FormErrorSummary";
 import { ScrollScreen } from "@/components/ui/Screen";
 import { StackHeader } from "@/components/ui/ScreenHeader";
 import { RestaurantFields } from "@/components/vendor/RestaurantFields";
@@ -44,11 +44,7 @@ export function EditRestaurantScreen({
       header={<StackHeader title={t("vendor.restaurant.details")} />}
       footer={
         <>
-          {Object.keys(errors).length > 0 && (
-            <AppText variant="caption" color="danger" align="center">
-              {t("vendor.restaurant.checkFields")}
-            </AppText>
-          )}
+          <FormErrorSummary errors={errors} />
           <SaveButton
             label={t(isApplication ? "vendor.application.submit" : "common.actions.save")}
             isLoading={isSubmitting}
