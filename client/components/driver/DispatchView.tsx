@@ -27,12 +27,14 @@ export function DispatchView({ assignment }: { assignment: DriverAssignmentPubli
       }
       topControls={<AvailabilityCard isAvailable={online} />}
       dataSaverCard={
-        <Column gap="sm" align="center">
-          {!offer && <Illustration name="map" size={88} />}
-          <AppText variant="small" color="textSecondary" align="center">
-            {t("driver.idle.dataSaver")}
-          </AppText>
-        </Column>
+        !offer && (
+          <Column gap="sm" align="center">
+            <Illustration name="map" size={88} />
+            <AppText variant="small" color="textSecondary" align="center">
+              {t("driver.idle.dataSaver")}
+            </AppText>
+          </Column>
+        )
       }
       footer={offer && <OfferActions key={offer.id} offer={offer} />}
     >

@@ -9,5 +9,12 @@ interface IllustrationProps {
 }
 
 export function Illustration({ name, size }: IllustrationProps): ReactElement {
-  return <Image aria-hidden source={illustrations[name]} style={{ width: size, height: size }} />;
+  return (
+    <Image
+      aria-hidden
+      recyclingKey={name}
+      source={illustrations[name]}
+      style={{ width: size, height: size }}
+    />
+  );
 }

@@ -8,7 +8,7 @@ import { useFormatter } from "@/hooks/useFormatter";
 import { openSheet } from "@/stores/sheet";
 
 const DEFAULT_PREPARATION_MIN = 20;
-const PREPARATION_OPTIONS_MIN = [10, 15, 20, 30, 45, 90];
+const PREPARATION_OPTIONS_MIN = [10, 15, 20, 30, 45, 60, 90];
 
 /** Resolves to the minutes that the kitchen needs, or to undefined if the sheet is dismissed. */
 export function choosePreparationTime(): Promise<number | undefined> {
