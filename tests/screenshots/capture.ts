@@ -5,7 +5,7 @@ import { expect, type Locator, type Page } from "@playwright/test";
 import { DEFAULT_VARIANT, type Variant, VARIANTS } from "./variants";
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, "../../build/screenshots");
-const SETTLE_TIME_MS = 450;
+export const SETTLE_TIME_MS = 450;
 const MIN_TOUCH_TARGET = 44;
 
 /** Saves the current screen in each language, colour scheme and size, and their contact sheet. */
@@ -59,9 +59,10 @@ export async function captureFallbackStates(
     expect(page.getByRole("progressbar")).toHaveCount(0),
   );
 
+  // A route disables the HTTP cache, which serves the illustrations offline.
+  await page.unroute(urlPattern);
   await page.context().setOffline(true);
   await captureScreen(page, `${name}-offline`);
-  await page.unroute(urlPattern);
   await page.context().setOffline(false);
 }
 

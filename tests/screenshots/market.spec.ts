@@ -4,7 +4,12 @@ import { clickButton, getButton, getVisibleText, test } from "@tests/support/bro
 import { postService } from "@tests/support/chatRequests";
 import { LOGIN_PHONES } from "@tests/support/devServer";
 
-import { captureClickResult, captureFallbackStates, captureScreen } from "./capture";
+import {
+  captureClickResult,
+  captureFallbackStates,
+  captureScreen,
+  SETTLE_TIME_MS,
+} from "./capture";
 
 const FEED_URL_PATTERN = /\/listings(\?|$)/;
 const DETAIL_URL_PATTERN = /\/listings\/[\da-f-]{36}/;
@@ -102,9 +107,13 @@ test("empty marketplace and new listing", async ({ openApp, server }) => {
 
   await clickButton(page, "Post an item");
   await captureClickResult(getButton(page, "Post"), "listing-form-errors");
-  await clickButton(page, "Add photo");
-  await clickButton(page, "Take a photo");
-  await captureScreen(page, "listing-camera-denied");
+  const addPhotoButton = await getButton(page, "Add photo").elementHandle();
+  await captureScreen(page, "listing-camera-denied", async () => {
+    await page.evaluate(() => window.rawanPreview?.dismissSheet?.());
+    await addPhotoButton?.click();
+    await clickButton(page, /Take a photo|تصویر کھینچیں|تصویر واخلئ/);
+    await page.waitForTimeout(SETTLE_TIME_MS);
+  });
 
   let failUploads = () => {};
   const failure = new Promise<void>((resolve) => (failUploads = resolve));

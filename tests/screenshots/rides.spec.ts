@@ -77,6 +77,9 @@ test("booking to rating", async ({ openApp, server }) => {
   await driver.http.post(`/rides/${rideId}/complete`);
   await page.getByRole("radio", { name: "4 stars" }).click();
   await captureScreen(page, "ride-rating");
+  await clickButton(page, "Skip");
+  await clickButton(page, /^Notifications/);
+  await captureScreen(page, "notifications");
 });
 
 test("search without a driver", async ({ openApp, server }) => {
