@@ -15,8 +15,6 @@ POOL_TIMEOUT_SECONDS = 10
 MAX_ENUM_VALUE_LENGTH = 40
 # The API has more distinct statements than the default of 100.
 PREPARED_STATEMENT_CACHE_SIZE = 500
-# The default of 4 models a spinning disk, and makes a search of listings scan all users.
-PLANNER_SETTINGS = {"random_page_cost": "1.1"}
 
 ValueT = TypeVar("ValueT")
 AnyRow = Row[*tuple[Any, ...]]
@@ -83,6 +81,5 @@ def create_database_engine(database_url: str, pool_size: int = 1) -> AsyncEngine
         connect_args={
             "timeout": CONNECT_TIMEOUT_SECONDS,
             "prepared_statement_cache_size": PREPARED_STATEMENT_CACHE_SIZE,
-            "server_settings": PLANNER_SETTINGS,
         },
     )
