@@ -6,7 +6,14 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Float, SQLColumnExpression, bindparam
+from sqlalchemy import (
+    ColumnElement,
+    Float,
+    SQLColumnExpression,
+    Subquery,
+    bindparam,
+    literal_column,
+)
 from sqlmodel import and_, col, exists, func, or_, select
 
 from rawan.accounts.blocks import build_blocked_condition
@@ -29,9 +36,7 @@ SEARCH_RADIUS_DEGREES = math.degrees(SEARCH_RADIUS_KM / EARTH_RADIUS_KM)
 HAS_ACTIVE_OFFER = exists().where(col(Offer.driver_id) == DriverProfile.user_id, IS_OFFER_ACTIVE)
 HAS_ASSIGNMENT = HAS_ACTIVE_OFFER.where(col(Offer.status) == OfferStatus.ACCEPTED)
 IS_AVAILABLE = and_(
-    col(DriverProfile.online),
-    col(DriverProfile.user_id) != bindparam("customer_id"),
-    col(DriverLocation.sampled_at) >= bindparam("min_sampled_at"),
+    col(DriverProfile.online), col(DriverProfile.user_id) != bindparam("customer_id")
 )
 
 
@@ -40,24 +45,33 @@ def _round_to_grid(degrees: SQLColumnExpression[float]) -> ColumnElement[float]:
     return cell_index / GRID_CELLS_PER_DEGREE
 
 
-def _build_distance(
-    lat: SQLColumnExpression[float], lng: SQLColumnExpression[float]
-) -> ColumnElement[float]:
-    """Build the equirectangular distance from the center, in degrees of latitude."""
+def _select_in_radius(lat: SQLColumnExpression[float], lng: SQLColumnExpression[float]) -> Subquery:
+    """Select the recent positions around the center, nearest first by equirectangular distance.
+
+    Sorting in a subquery lets the outer query stop checking drivers when it reaches its limit.
+    """
     north = lat - bindparam("center_lat")
     east = (lng - bindparam("center_lng")) * bindparam("lng_scale")
-    return func.sqrt(north * north + east * east, type_=Float())
+    distance = func.sqrt(north * north + east * east, type_=Float()).label("distance")
+    return (
+        select(col(DriverLocation.driver_id), lat.label("lat"), lng.label("lng"), distance)
+        .where(col(DriverLocation.sampled_at) >= bindparam("min_sampled_at"))
+        .where(distance <= SEARCH_RADIUS_DEGREES)
+        .order_by(distance)
+        .subquery()
+    )
 
 
-DISTANCE = _build_distance(col(DriverLocation.lat), col(DriverLocation.lng))
-GRID_POINT = (_round_to_grid(col(DriverLocation.lat)), _round_to_grid(col(DriverLocation.lng)))
-GRID_DISTANCE = _build_distance(*GRID_POINT)
+EXACT_POSITIONS = _select_in_radius(col(DriverLocation.lat), col(DriverLocation.lng))
+GRID_POSITIONS = _select_in_radius(
+    _round_to_grid(col(DriverLocation.lat)), _round_to_grid(col(DriverLocation.lng))
+)
 NEARBY_QUERY = (
-    select(*GRID_POINT)
-    .join_from(DriverLocation, DriverProfile)
+    select(GRID_POSITIONS.c.lat, GRID_POSITIONS.c.lng)
+    .join_from(GRID_POSITIONS, DriverProfile)
     .where(IS_AVAILABLE, col(DriverProfile.vehicle_type) == bindparam("vehicle_type"))
-    .where(GRID_DISTANCE <= SEARCH_RADIUS_DEGREES, ~HAS_ASSIGNMENT)
-    .order_by(GRID_DISTANCE)
+    .where(~HAS_ASSIGNMENT)
+    .order_by(GRID_POSITIONS.c.distance)
     .limit(MAX_NEARBY_DRIVERS)
 )
 IS_EXCLUDED_FROM_JOB = exists().where(
@@ -67,12 +81,12 @@ IS_EXCLUDED_FROM_JOB = exists().where(
 )
 CANDIDATE_QUERY = (
     select(DriverLocation, col(DriverProfile.vehicle_type))
-    .join_from(DriverLocation, DriverProfile)
+    .join_from(EXACT_POSITIONS, DriverProfile)
+    .join(DriverLocation)
     .join(User)
     .where(
         IS_AVAILABLE,
         col(DriverProfile.vehicle_type).in_(bindparam("vehicle_types")),
-        DISTANCE <= SEARCH_RADIUS_DEGREES,
         col(User.suspended_at).is_(None),
         col(User.deletion_requested_at).is_(None),
         ~HAS_ACTIVE_OFFER,
@@ -80,8 +94,9 @@ CANDIDATE_QUERY = (
         ~build_blocked_condition(bindparam("customer_id"), col(User.id)),
         ~build_blocked_condition(bindparam("vendor_id"), col(User.id)),
     )
-    .order_by(DISTANCE)
-    .limit(1)
+    .order_by(EXACT_POSITIONS.c.distance)
+    # With a bound limit, PostgreSQL plans this query anew each time, which takes 3 ms.
+    .limit(literal_column("1"))
     .with_for_update(of=DriverProfile, key_share=True, skip_locked=True)
 )
 
@@ -126,7 +141,7 @@ async def list_nearby_positions(
 
 
 def _build_parameters(now: datetime, customer_id: UUID, center: Position) -> dict[str, object]:
-    """Build the values for the `bindparam`s of `IS_AVAILABLE` and `_build_distance`."""
+    """Build the values for the `bindparam`s of `IS_AVAILABLE` and `_select_in_radius`."""
     center_lat, center_lng = round_position(center)
     return {
         "min_sampled_at": now - MAX_LOCATION_AGE,
