@@ -5,11 +5,12 @@ import { AppState } from "react-native";
 import { useBrowseLocationStore } from "@/stores/browseLocation";
 import { resetUserStores } from "@/stores/persistence";
 import { buildNotification } from "@tests/factories/accounts";
-import { QISSA_KHWANI } from "@tests/factories/places";
+import { buildPlaceMatch, QISSA_KHWANI } from "@tests/factories/places";
 import type { FakeApi } from "@tests/support/FakeApi";
 import { fillField, pressButton } from "@tests/support/interactions";
 import {
   getCurrentRoute,
+  openScreen,
   renderApp,
   restartApp,
   waitForStoredQuery,
@@ -194,4 +195,17 @@ it("offers to reopen the app after a screen crashes", async () => {
   await pressButton("Open Rawan again");
 
   expect(await screen.findByText("Salaam, Ayesha")).toBeVisible();
+});
+
+it("locates Home after another screen has obtained the location permission", async () => {
+  const { api, device } = arrangeSignedInUser();
+  api.setResponse("GET /places/reverse", buildPlaceMatch({ locality: "Old City" }));
+  device.permissionStatuses.location = "askable";
+  await renderApp(device);
+  await openScreen("Settings");
+  device.permissionStatuses.location = "granted";
+
+  await pressButton("Back");
+
+  expect(await screen.findByText("Old City")).toBeVisible();
 });

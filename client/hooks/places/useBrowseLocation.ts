@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 
 import type { Place } from "@/api/generated";
@@ -28,14 +29,15 @@ const CHOSEN_PLACE_LIFETIME_MS = 12 * 60 * 60 * 1000;
 
 /** Moves the browse place to the phone's position on mount, unless the user chose one recently. */
 export function useBrowsePlaceRefresh({ mayAskPermission }: { mayAskPermission: boolean }): void {
+  const navigation = useNavigation();
   const locale = useLocale();
   const { permissions } = useServices();
   const { suggestPermission } = usePermissions();
   const { mutate: lookUpCurrentPlace } = useCurrentPlaceLookup();
 
   useEffect(() => {
-    async function refreshPlace(): Promise<void> {
-      const isGranted = mayAskPermission
+    async function refreshPlace(mayAsk: boolean): Promise<void> {
+      const isGranted = mayAsk
         ? await suggestPermission("location")
         : (await permissions.getStatus("location")) === "granted";
       if (!isGranted) return;
@@ -46,9 +48,13 @@ export function useBrowsePlaceRefresh({ mayAskPermission }: { mayAskPermission: 
         },
       });
     }
-    if (!hasRecentChoice()) void refreshPlace();
+    if (!hasRecentChoice()) void refreshPlace(mayAskPermission);
+    // Another screen may have obtained the permission meanwhile.
+    return navigation.addListener("focus", () => {
+      if (!useBrowseLocationStore.getState().place) void refreshPlace(false);
+    });
     // `locale` is a dependency because the server names the place in the current language.
-  }, [locale, mayAskPermission, permissions, suggestPermission, lookUpCurrentPlace]);
+  }, [locale, mayAskPermission, navigation, permissions, suggestPermission, lookUpCurrentPlace]);
 }
 
 function hasRecentChoice(): boolean {
