@@ -92,7 +92,7 @@ export function useCloseOverdueRide(rideId: string): UseMutationResult<void, Err
 /** Storing the rated ride unmounts the caller, so a callback of `mutate` would not run. */
 export function useRateRide(
   rideId: string,
-  onRated: () => void,
+  onRated?: () => void,
 ): UseMutationResult<void, Error, number> {
   return useRideMutation(
     (rating) => rateRide({ path: { ride_id: rideId }, body: { rating } }),
